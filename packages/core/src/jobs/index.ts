@@ -1,0 +1,3 @@
+export * from './job'
+export * from './job-queue-types'
+export * from './job-request'

@@ -1,0 +1,2 @@
+export * from './subtitle-style'
+export * from './subtitle-track'

@@ -1,0 +1,2 @@
+export * from './subtitle-document'
+export * from './subtitle-problem'

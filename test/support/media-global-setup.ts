@@ -1,0 +1,1 @@
+export { generateMediaFixtures as default } from './media-fixtures'

@@ -1,0 +1,5 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config'
+
+export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return config
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
+import { useEffect, useState } from 'react'
+import { BottomSheet } from './BottomSheet'
+import { Button } from './Button'
+
+interface DiscardGuardProps {
+  /** Whether leaving the screen would lose something that the user set up. */
+  hasChanges: boolean
+  /** Called when the screen is removed, with or without a question. Keep its identity stable. */
+  onLeave: () => void
+}
+
+/** Asks before the back button or gesture leaves the first screen of a half-built job. */
+export function DiscardGuard({ hasChanges, onLeave }: DiscardGuardProps) {
+  const navigation = useNavigation()
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null)
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    // Start leaves the flow with this action, after the job is queued.
+    if (action.type === 'POP_TO_TOP') navigation.dispatch(action)
+    else setPendingAction(action)
+  })
+  useEffect(() => onLeave, [onLeave])
+
+  if (!pendingAction) return null
+  const close = () => setPendingAction(null)
+  return (
+    <BottomSheet
+      title="Discard this job?"
+      message="It hasn’t started yet. Your original files stay as they are."
+      onClose={close}
+    >
+      <Button
+        variant="danger"
+        label="Discard"
+        onPress={() => {
+          close()
+          navigation.dispatch(pendingAction)
+        }}
+      />
+      <Button variant="secondary" label="Keep editing" onPress={close} />
+    </BottomSheet>
+  )
+}

@@ -1,1 +1,7 @@
+export * from './api-schemas'
+export * from './billing-error'
 export * from './entitlement'
+export * from './entitlement-client'
+export * from './entitlement-record'
+export * from './entitlement-storage'
+export * from './receipt'

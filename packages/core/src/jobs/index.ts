@@ -1,3 +1,8 @@
 export * from './job'
+export * from './job-queue'
 export * from './job-queue-types'
+export { serializeJobEntry } from './job-repository'
 export * from './job-request'
+export * from './job-status'
+export { getDefaultOutputName, validateOutputName } from './output-name'
+export { getRequiredBytes } from './storage-space'

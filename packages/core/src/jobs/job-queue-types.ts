@@ -3,6 +3,9 @@ import type { MediaInput } from '../media'
 import type { Job } from './job'
 import type { JobRequest, SubtitleRequest } from './job-request'
 
+/** The files of a picked video that the app may own. */
+export type InputFiles = Pick<MediaInput, 'uri' | 'thumbnailUri'>
+
 /** The running job's current figures. Published at most 4 times a second, and never stored. */
 export interface RunProgress {
   jobId: string
@@ -41,12 +44,18 @@ export type JobQueueEvent =
 /** Runs one job at a time. Methods reject with a `UserFacingError` for expected failures. */
 export interface JobQueue {
   store: StoreApi<JobQueueState>
-  /** Loads stored jobs, fails any found running, removes unused files and starts the queue. */
+  /**
+   * Loads the newest and the active jobs, fails any found running, and starts the queue. Older jobs
+   * load, and unused files are removed, after it resolves. Await it before any other method.
+   */
   initialize(): Promise<void>
+  /** Resolves once every job has loaded, unused files are removed and no job is active. */
+  waitUntilIdle(): Promise<void>
   /** Rejects settings other than the free preset unless `isPremium`. */
   enqueueJob(request: JobRequest, options: { isPremium: boolean }): Promise<Job>
   /** Resolves once the engine has stopped and the work files are deleted. */
   cancelJob(jobId: string): Promise<void>
+  /** Queues a failed or cancelled job again. No effect on any other job. */
   retryJob(jobId: string): Promise<void>
   /** Swaps one input of a failed or cancelled job, and keeps the rest of the job. */
   replaceInput(jobId: string, inputId: string, replacement: MediaInput): Promise<void>
@@ -57,8 +66,8 @@ export interface JobQueue {
   deleteOutput(jobId: string): Promise<void>
   /** Returns the last 200 lines of the engine log, also while the job runs. */
   readLog(jobId: string): Promise<string[]>
-  /** Removes the copies, grants and thumbnails of `inputs` that no job or draft still needs. */
-  releaseInputs(inputs: readonly MediaInput[]): Promise<void>
+  /** Removes the copies, grants and thumbnails that no job or draft needs. Never rejects. */
+  releaseInputs(inputs: readonly InputFiles[]): Promise<void>
   /** Returns a function that removes the listener. */
   addEventListener(listener: (event: JobQueueEvent) => void): () => void
 }

@@ -17,6 +17,8 @@ const subtitleFileSchema = z.object({
   problems: z.array(subtitleProblemSchema),
   offsetMs: z.int(),
   track: subtitleTrackSchema,
+  /** An output time at which a cue is on screen. */
+  posterTimeMs: z.int(),
 })
 export type SubtitleFile = z.infer<typeof subtitleFileSchema>
 
@@ -43,7 +45,7 @@ export const jobSchema = z.object({
   outputUri: z.string().nullable(),
   outputFileName: z.string().nullable(),
   outputBytes: z.int().nullable(),
-  /** A frame of the output. */
+  /** A frame of a burn's output, with a cue on it. Where it is null, show the input's thumbnail. */
   posterUri: z.string().nullable(),
   /** As of the last status change. A running job's current value is in `RunProgress`. */
   progress: z.number().min(0).max(1),

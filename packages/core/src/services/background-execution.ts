@@ -12,7 +12,10 @@ export type BackgroundExpiration = 'suspending' | 'stopped'
 
 /** Keeps the process running while the queue has work. */
 export interface BackgroundExecution {
-  /** Resolves to whether the OS lets the work run to its end while the app is not visible. */
+  /**
+   * Resolves to whether the OS lets the work run to its end while the app is not visible. Never
+   * rejects: a refused task resolves to false.
+   */
   start(status: BackgroundTaskStatus): Promise<{ canContinueInBackground: boolean }>
   update(status: BackgroundTaskStatus): void
   stop(): Promise<void>

@@ -1,0 +1,58 @@
+import { UserFacingError } from '../errors'
+import type { MediaInput } from '../media'
+import { prepareSubtitleTrack } from '../subtitle-rendering'
+import { serializeSubtitle, type Cue } from '../subtitles'
+import { describeOutput } from '../encoding'
+import type { Job, SubtitleFile } from './job'
+import { getJobUris, getTrackDirectoryUri } from './job-files'
+import type { SubtitleRequest } from './job-request'
+import type { JobServices } from './job-services'
+
+/** Videos often open on black or on titles. */
+const POSTER_POSITION = 0.1
+
+/** Returns the middle of the first cue that is on screen after the video's opening. */
+function choosePosterTimeMs(cues: readonly Cue[], offsetMs: number, video: MediaInput): number {
+  const preferredTimeMs = video.durationMs * POSTER_POSITION
+  const cueTimesMs = cues
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs + offsetMs, 0),
+      endMs: Math.min(endMs + offsetMs, video.durationMs),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs)
+    .map(({ startMs, endMs }) => (startMs + endMs) / 2)
+  const timeMs = cueTimesMs.find((cueTimeMs) => cueTimeMs >= preferredTimeMs) ?? cueTimesMs.at(-1)
+  return Math.round(timeMs ?? preferredTimeMs)
+}
+
+/**
+ * Writes the job's corrected copy of the subtitles, and the track that libass draws. Both are
+ * written while the app is visible, because building them yields through timers.
+ */
+export async function writeJobSubtitle(
+  services: JobServices,
+  job: Job,
+  { document, style, offsetMs, importedFonts }: SubtitleRequest,
+): Promise<SubtitleFile> {
+  const [video] = job.inputs
+  if (job.type !== 'burn' || !video) throw new Error(`Job ${job.id} is not a burn with a video.`)
+  if (!document.valid) throw new UserFacingError(`Fix the errors in ${document.name} first.`)
+
+  const id = services.createId()
+  const uri = `${getJobUris(job.id).directoryUri}/subtitle-${id}.${document.format}`
+  const { width, height } = describeOutput(job)
+  await services.fileStore.write(uri, serializeSubtitle(document))
+  const track = await prepareSubtitleTrack(services, {
+    document,
+    style,
+    offsetMs,
+    importedFonts,
+    video,
+    frameSize: { width, height },
+    directoryUri: getTrackDirectoryUri(job.id, id),
+  })
+  const { name, format, encoding, cueCount, valid, cues } = document
+  const posterTimeMs = choosePosterTimeMs(cues, offsetMs, video)
+  const file = { id, uri, name, format, encoding, cueCount, valid }
+  return { ...file, problems: [], offsetMs, track, posterTimeMs }
+}

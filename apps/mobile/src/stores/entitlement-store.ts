@@ -1,8 +1,7 @@
 import {
   applyEntitlementEvent,
   createEntitlementRecord,
-  loadEntitlementRecord,
-  saveEntitlementRecord,
+  createEntitlementStorage,
   type EntitlementEvent,
   type EntitlementRecord,
   type Receipt,
@@ -27,7 +26,8 @@ interface EntitlementState extends EntitlementRecord {
 export function createEntitlementStore(
   services: Pick<Services, 'billing' | 'storage' | 'createId' | 'getCurrentDate'>,
 ) {
-  const { billing, storage } = services
+  const { billing } = services
+  const storedRecord = createEntitlementStorage(services.storage)
 
   return createStore<EntitlementState>()((set, get) => {
     async function dispatchEvent(event: EntitlementEvent): Promise<void> {
@@ -37,7 +37,7 @@ export function createEntitlementStore(
       if (record === previousRecord) return
       set(record)
       try {
-        await saveEntitlementRecord(storage, record)
+        await storedRecord.save(record)
         set({ hasSaveFailed: false })
       } catch {
         set({ hasSaveFailed: true })
@@ -56,7 +56,7 @@ export function createEntitlementStore(
       hasSaveFailed: false,
 
       async initialize() {
-        const record = await loadEntitlementRecord(services)
+        const record = await storedRecord.load()
         if (record) set(record)
         billing.addPurchaseListener((receipt) => void confirmPurchase(receipt))
         void get().registerPendingPurchase()

@@ -1,0 +1,45 @@
+import fastify, { type FastifyInstance } from 'fastify'
+import type { ServerConfig } from './config'
+import { createPool, migrateDatabase } from './database/database'
+import { createOrderRepository } from './database/order-repository'
+import { deleteExpiredFailures, FAILURE_WINDOW_SECONDS } from './database/restore-failures'
+import { addEntitlementRoutes } from './entitlement-routes'
+import { handleError } from './handle-error'
+
+const MAX_BODY_BYTES = 32 * 1024
+const REQUEST_TIMEOUT_MS = 15_000
+
+/** Migrates the database and returns a server that is not yet listening. */
+export async function createServer(
+  config: Omit<ServerConfig, 'host' | 'port'>,
+): Promise<FastifyInstance> {
+  const server = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies ?? false,
+    logger: {
+      level: config.logLevel,
+      // The default serializer logs the client's address and the URL, which can hold any text.
+      serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+    },
+  })
+  server.setErrorHandler(handleError)
+  server.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'not_found' }))
+
+  await migrateDatabase(config.databaseUrl)
+  const pool = createPool(config.databaseUrl)
+  const cleanupTimer = setInterval(() => {
+    deleteExpiredFailures(pool).catch((error: unknown) => server.log.warn(error, 'cleanup failed'))
+  }, FAILURE_WINDOW_SECONDS * 1000).unref()
+  server.addHook('onClose', async () => {
+    clearInterval(cleanupTimer)
+    await pool.end()
+  })
+
+  server.get('/health', async () => {
+    await pool.query('SELECT 1')
+    return { status: 'ok' }
+  })
+  addEntitlementRoutes(server, createOrderRepository(pool, config.environment), config)
+  return server
+}

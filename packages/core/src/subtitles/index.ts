@@ -1,2 +1,13 @@
+export * from './cue-text'
+export * from './encoding-choices'
+export {
+  addReplacements,
+  createReplacements,
+  listCorrections,
+  removeCorrection,
+  serializeSubtitle,
+  type SubtitleCorrection,
+} from './line-edits'
+export * from './load-subtitle'
 export * from './subtitle-document'
 export * from './subtitle-problem'

@@ -13,6 +13,8 @@ export interface Cue {
   cueIndex: number
   /** Original line number of the SRT timing line or the ASS Dialogue line. */
   lineNumber: number
+  /** The SRT timing line or the ASS Dialogue line. */
+  timingLine: SourceLine
   startMs: number
   endMs: number
   /** As written, with markup. SRT lines are joined with "\n". */
@@ -37,18 +39,57 @@ export interface AssHeader {
   embeddedFontLines: string[]
 }
 
+/** The user's file as it was picked. Nothing changes it. */
+export interface SubtitleSource {
+  name: string
+  bytes: Uint8Array
+  /** A WHATWG encoding label, or `unknown` when the file could not be decoded. */
+  encoding: string
+  /** True when bytes that are invalid in `encoding` became U+FFFD. */
+  isLossy: boolean
+  lines: readonly SourceLine[]
+}
+
+/** The overlay on a source: the lines that replace an original line, by its line number. */
+export type LineEdits = ReadonlyMap<number, readonly string[]>
+
+/** Replaces one of a document's `lines` with any number of lines. */
+export interface LineReplacement {
+  line: SourceLine
+  texts: readonly string[]
+}
+
+/** The repair of one problem. */
+export type SubtitleFix = readonly LineReplacement[]
+
+/** Where the cues fall in the video. */
+export interface VideoTiming {
+  /** Without it, cues are not compared with the end of the video. */
+  videoDurationMs?: number
+  /** The timing shift. It is not applied to `cues`. */
+  offsetMs?: number
+}
+
 /** A parsed subtitle file, with the user's fixes and edits applied. */
 export interface SubtitleDocument {
+  source: SubtitleSource
+  edits: LineEdits
   name: string
   format: SubtitleFormat
   encoding: string
-  lines: SourceLine[]
+  lines: readonly SourceLine[]
   /** Counts every cue in the file, including those that could not be parsed. */
   cueCount: number
   /** The cues that could be parsed, in file order. */
   cues: Cue[]
   assHeader: AssHeader | null
+  /** In line order. */
   problems: SubtitleProblem[]
+  /** Holds the problems whose right value is unambiguous. */
+  fixes: ReadonlyMap<SubtitleProblem, SubtitleFix>
   /** True when no problem has severity `error`. */
   valid: boolean
 }
+
+/** What a format's parser reads from the lines. */
+export type ParsedCues = Pick<SubtitleDocument, 'cueCount' | 'cues' | 'assHeader'>

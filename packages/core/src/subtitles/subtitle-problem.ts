@@ -17,6 +17,7 @@ export const subtitleProblemSchema = z.object({
     'unknown_style',
     'bad_encoding',
     'past_video_end',
+    'before_video_start',
     'missing_font',
     'missing_glyph',
     'rejected_line',
@@ -28,3 +29,4 @@ export const subtitleProblemSchema = z.object({
   ranges: z.array(z.object({ start: z.int(), end: z.int() })),
 })
 export type SubtitleProblem = z.infer<typeof subtitleProblemSchema>
+export type TextRange = SubtitleProblem['ranges'][number]

@@ -1,0 +1,95 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js'
+import { analyse } from 'chardet'
+import type { Scheduler } from './scheduler'
+import type { SourceLine, SubtitleSource } from './subtitle-document'
+
+export const UNKNOWN_ENCODING = 'unknown'
+
+const AUTOMATIC_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'gb18030']
+/** Above this chardet confidence, another encoding rules out GB18030. */
+const MAX_RIVAL_CONFIDENCE = 30
+const CHUNK_SIZE_BYTES = 32 * 1024
+const SAMPLE_SIZE_BYTES = 4 * 1024
+/** CR CR LF is one break: it results from writing CR LF in text mode on Windows. */
+const LINE_BREAK = /\r?\r?\n|\r/
+
+/** Decodes with `encoding` if it is given, else with the first automatic encoding that fits. */
+export async function decodeSubtitle(
+  { name, bytes }: Pick<SubtitleSource, 'name' | 'bytes'>,
+  encoding: string | undefined,
+  scheduler: Scheduler,
+): Promise<SubtitleSource> {
+  for (const candidate of encoding ? [encoding] : AUTOMATIC_ENCODINGS) {
+    if (!encoding && candidate === 'gb18030' && isUnlikelyGb18030(bytes)) continue
+    const lines = await decodeLines(bytes, candidate, { fatal: true }, scheduler)
+    // Half of all short legacy files are valid UTF-16, but none then has a line break.
+    if (lines && (lines.length > 1 || candidate === 'utf-8')) {
+      return { name, bytes, encoding: candidate, isLossy: false, lines }
+    }
+  }
+  const lines = await decodeLines(bytes, encoding ?? 'utf-8', { fatal: false }, scheduler)
+  return {
+    name,
+    bytes,
+    encoding: encoding && lines ? encoding : UNKNOWN_ENCODING,
+    isLossy: true,
+    lines: lines ?? [],
+  }
+}
+
+/** Returns a short run of bytes around the first one that is not ASCII, from a line's start. */
+export function getEncodingSample(bytes: Uint8Array): Uint8Array {
+  const firstNonAsciiIndex = bytes.findIndex((byte) => byte >= 0x80)
+  const searchStart = firstNonAsciiIndex - SAMPLE_SIZE_BYTES / 4
+  const start =
+    searchStart > 0 ? Math.min(bytes.indexOf(0x0a, searchStart) + 1, firstNonAsciiIndex) : 0
+  return bytes.subarray(start, start + SAMPLE_SIZE_BYTES)
+}
+
+/** Big5, Shift-JIS, EUC-KR and Windows-1252 text is often valid GB18030, with another meaning. */
+function isUnlikelyGb18030(bytes: Uint8Array): boolean {
+  const [best] = analyse(getEncodingSample(bytes))
+  return best !== undefined && best.name !== 'GB18030' && best.confidence > MAX_RIVAL_CONFIDENCE
+}
+
+/** Resolves to null when the text holds NUL or, with `fatal`, when a byte is invalid. */
+async function decodeLines(
+  bytes: Uint8Array,
+  encoding: string,
+  { fatal }: { fatal: boolean },
+  scheduler: Scheduler,
+): Promise<SourceLine[] | null> {
+  const decoder = new TextDecoder(encoding, { fatal })
+  const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_SIZE_BYTES))
+  const chunkStarts = Array.from({ length: chunkCount }, (_, index) => index * CHUNK_SIZE_BYTES)
+  const lines: SourceLine[] = []
+  let unfinishedLine = ''
+  let heldBackText = ''
+  let isRejected = false
+
+  function decodeChunk(start: number, isLast: boolean): string | null {
+    try {
+      return decoder.decode(bytes.subarray(start, start + CHUNK_SIZE_BYTES), { stream: !isLast })
+    } catch {
+      return null
+    }
+  }
+
+  await scheduler.forEach(chunkStarts, { endProgress: 0.15, batchSize: 1 }, (start, index) => {
+    if (isRejected) return
+    const isLast = index === chunkCount - 1
+    const decodedText = decodeChunk(start, isLast)
+    if (decodedText === null || decodedText.includes('\0')) {
+      isRejected = true
+      return
+    }
+    // A trailing CR may be the first part of a break that ends in the next chunk.
+    const text = heldBackText + decodedText
+    heldBackText = isLast ? '' : (/\r{1,2}$/.exec(text.slice(-2))?.[0] ?? '')
+    const texts = text.slice(0, text.length - heldBackText.length).split(LINE_BREAK)
+    texts[0] = unfinishedLine + texts[0]
+    unfinishedLine = isLast ? '' : (texts.pop() ?? '')
+    for (const lineText of texts) lines.push({ lineNumber: lines.length + 1, text: lineText })
+  })
+  return isRejected ? null : lines
+}

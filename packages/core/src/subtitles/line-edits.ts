@@ -1,0 +1,87 @@
+import type { LineEdits, LineReplacement, SourceLine, SubtitleDocument } from './subtitle-document'
+
+/** The edits to one cue or header line, as the user reviews and undoes them. */
+export interface SubtitleCorrection {
+  lineNumber: number
+  originalLines: SourceLine[]
+  /** Empty when the lines were removed. */
+  correctedLines: SourceLine[]
+}
+
+export function applyLineEdits(
+  originalLines: readonly SourceLine[],
+  edits: LineEdits,
+): readonly SourceLine[] {
+  if (edits.size === 0) return originalLines
+  const lines: SourceLine[] = []
+  for (const line of originalLines) {
+    const texts = edits.get(line.lineNumber)
+    if (!texts) lines.push(line)
+    else for (const text of texts) lines.push({ lineNumber: line.lineNumber, text })
+  }
+  return lines
+}
+
+/** Returns the document's edits with `replacements` added. For one line, the first one wins. */
+export function addReplacements(
+  document: SubtitleDocument,
+  replacements: readonly LineReplacement[],
+): LineEdits {
+  const textsByLine = new Map<SourceLine, readonly string[]>()
+  const changedTexts = new Map<number, string[]>()
+  for (const { line, texts } of replacements) {
+    if (!textsByLine.has(line)) textsByLine.set(line, texts)
+    changedTexts.set(line.lineNumber, [])
+  }
+  for (const line of document.lines) {
+    changedTexts.get(line.lineNumber)?.push(...(textsByLine.get(line) ?? [line.text]))
+  }
+
+  const edits = new Map(document.edits)
+  for (const [lineNumber, texts] of changedTexts) {
+    const isOriginal =
+      texts.length === 1 && texts[0] === document.source.lines[lineNumber - 1]?.text
+    if (isOriginal) edits.delete(lineNumber)
+    else edits.set(lineNumber, texts)
+  }
+  return edits
+}
+
+/** Spreads the lines of `text` over `lines`, in order. The last of `lines` takes any surplus. */
+export function createReplacements(lines: readonly SourceLine[], text: string): LineReplacement[] {
+  const texts = text.trim() === '' ? [] : text.trimEnd().split(/\r?\n/)
+  return lines.map((line, index) => ({
+    line,
+    texts: texts.slice(index, index === lines.length - 1 ? undefined : index + 1),
+  }))
+}
+
+/** Returns the document's edits without those of `correction`. */
+export function removeCorrection(
+  document: SubtitleDocument,
+  correction: SubtitleCorrection,
+): LineEdits {
+  const edits = new Map(document.edits)
+  for (const { lineNumber } of correction.originalLines) edits.delete(lineNumber)
+  return edits
+}
+
+/** Lists the edits in line order. An SRT cue spans lines, so adjacent SRT edits are one item. */
+export function listCorrections({ source, edits, format }: SubtitleDocument): SubtitleCorrection[] {
+  const corrections: SubtitleCorrection[] = []
+  for (const [lineNumber, texts] of [...edits].sort((first, second) => first[0] - second[0])) {
+    let correction = corrections.at(-1)
+    if (!correction || format === 'ass' || !edits.has(lineNumber - 1)) {
+      correction = { lineNumber, originalLines: [], correctedLines: [] }
+      corrections.push(correction)
+    }
+    correction.originalLines.push(...source.lines.slice(lineNumber - 1, lineNumber))
+    correction.correctedLines.push(...texts.map((text) => ({ lineNumber, text })))
+  }
+  return corrections
+}
+
+/** Returns the text of the corrected file. */
+export function serializeSubtitle(document: SubtitleDocument): string {
+  return document.lines.map(({ text }) => text).join('\n')
+}

@@ -72,3 +72,18 @@ export async function fixAllProblems(
   }
   return result
 }
+
+/** Decodes the file again. Edits stay on the lines that read the same in both encodings. */
+export async function changeEncoding(
+  { source: previousSource, edits }: SubtitleDocument,
+  encoding: string,
+  options: ValidationOptions = {},
+): Promise<SubtitleDocument> {
+  const scheduler = createScheduler(options)
+  const source = await decodeSubtitle(previousSource, encoding, scheduler)
+  const keptEdits = [...edits].filter(
+    ([lineNumber]) =>
+      source.lines[lineNumber - 1]?.text === previousSource.lines[lineNumber - 1]?.text,
+  )
+  return validateSubtitle(source, new Map(keptEdits), options, scheduler)
+}

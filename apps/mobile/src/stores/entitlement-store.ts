@@ -16,8 +16,7 @@ interface EntitlementState extends EntitlementRecord {
   /** Loads the stored record. It never waits for the store or the server. */
   initialize(): Promise<void>
   buy(): Promise<void>
-  /** Resolves to whether the store account owns the product. */
-  restoreFromStore(): Promise<boolean>
+  restoreFromStore(): Promise<void>
   restoreByOrderNo(orderNo: string): Promise<void>
   /** Sends a receipt that the server has not answered yet. Never rejects. */
   registerPendingPurchase(): Promise<void>
@@ -69,7 +68,6 @@ export function createEntitlementStore(
       async restoreFromStore() {
         const receipt = await billing.restoreFromStore()
         if (receipt) await confirmPurchase(receipt)
-        return receipt !== null
       },
 
       async restoreByOrderNo(orderNo) {

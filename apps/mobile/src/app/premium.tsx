@@ -1,0 +1,5 @@
+import { PremiumScreen } from '@/features/premium/PremiumScreen'
+
+export default function PremiumRoute() {
+  return <PremiumScreen />
+}

@@ -1,0 +1,57 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import { useStore } from 'zustand'
+import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
+import { Screen } from '@/components/Screen'
+import { navigateBack } from '@/components/ScreenHeader'
+import { SectionLabel } from '@/components/SectionLabel'
+import { useStores } from '@/stores/stores-context'
+import { OrderCard } from './OrderCard'
+import { PremiumFeatureList } from './PremiumFeatureList'
+import { PremiumHeader } from './PremiumHeader'
+import { PremiumHero } from './PremiumHero'
+
+export function PurchasedScreen() {
+  const { entitlement, registration, hasSaveFailed, registerPendingPurchase } = useStore(
+    useStores().entitlement,
+  )
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility('Premium is unlocked')
+    // The user may be here to copy the order number, which works only once it is registered.
+    void registerPendingPurchase()
+  }, [registerPendingPurchase])
+
+  return (
+    <Screen header={<PremiumHeader />} footer={<Button label="Continue" onPress={navigateBack} />}>
+      <PremiumHero
+        icon={BadgeCheck}
+        tone="success"
+        title="Purchased"
+        message="Subweld Premium is yours for good, offline too."
+      />
+      {hasSaveFailed && (
+        <Notice
+          tone="warning"
+          title="Premium couldn’t be saved on this phone"
+          message="Free some space. If it’s locked next time, restore it at no charge."
+        />
+      )}
+      {entitlement.orderNo && registration ? (
+        <>
+          <SectionLabel label="Order number" />
+          <OrderCard orderNo={entitlement.orderNo} registrationStatus={registration.status} />
+        </>
+      ) : (
+        <Notice
+          tone="secondary"
+          title="No order number"
+          message="The store gave none for this purchase. Your store account restores it on another phone."
+        />
+      )}
+      <SectionLabel label="Unlocked in Output settings" />
+      <PremiumFeatureList tone="success" />
+    </Screen>
+  )
+}

@@ -1,4 +1,8 @@
 export * from './encode-request'
+export { encodeVideo } from './encode-video'
+export { extractFrame } from './extract-frame'
+export { buildAssFilter, escapeFilterValue } from './filter-escaping'
 export * from './job-error'
+export { describeOutput, type OutputChange, type OutputDescription } from './output-description'
 export * from './output-settings'
 export * from './progress-parser'

@@ -1,1 +1,14 @@
-export * from './media-input'
+export { compareClips, suggestFrameSize, type ClipDifference } from './clip-comparison'
+export { capFrameSize, frameSizeSchema, isSameShape, type FrameSize } from './frame-size'
+export { importVideo } from './import-video'
+export { INPUT_WHITELIST_ARGUMENTS } from './input-whitelist'
+export {
+  getSelectedAudioTrack,
+  getTotalDurationMs,
+  MAX_CLIP_COUNT,
+  mediaInputSchema,
+  selectAudioTrack,
+  type AudioTrack,
+  type MediaInput,
+} from './media-input'
+export { probeVideo } from './probe-video'

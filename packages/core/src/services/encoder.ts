@@ -21,14 +21,15 @@ export interface ProbeResult {
 
 /**
  * FFmpeg and ffprobe. Its only fonts are the bundled ones and those in
- * `IMPORTED_FONTS_DIRECTORY_URI`.
+ * `IMPORTED_FONTS_DIRECTORY_URI`, and its only protocols are those of `resolvePath`.
  */
 export interface Encoder {
   /** Hardware HEVC encoder to try on this platform, such as `hevc_mediacodec`. */
   readonly hardwareHevcEncoderName: string | null
   /**
    * Returns the path by which the engine opens `uri`. For an app URI it is a stable absolute path.
-   * For an external URI it is valid for one open, so resolve again for each use.
+   * For an external URI it is valid for one open, so resolve again for each use, and use it only
+   * after `-i` or in a `file` line of a concat list.
    */
   resolvePath(uri: string): Promise<string>
   /** Runs ffprobe with `args` on `uri`. Probes may overlap each other and a `run`. */

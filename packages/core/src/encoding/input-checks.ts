@@ -1,0 +1,40 @@
+import { selectAudioTrack, type MediaInput } from '../media/media-input'
+import { probeVideo } from '../media/probe-video'
+import type { FileInfo, FileStore, Services } from '../services'
+import { JobError, MISSING_INPUT_MESSAGE } from './job-error'
+
+async function getInputInfo(fileStore: FileStore, input: MediaInput): Promise<FileInfo> {
+  const info = await fileStore.getInfo(input.uri)
+  if (!info) throw new JobError('media', MISSING_INPUT_MESSAGE, { missingInputId: input.id })
+  return info
+}
+
+/** Returns `input`, or a new probe of it if the file was rewritten since it was picked. */
+export async function refreshInput(
+  services: Pick<Services, 'createEncoder' | 'createId' | 'fileStore'>,
+  input: MediaInput,
+): Promise<MediaInput> {
+  const { sizeBytes, modifiedAtMs } = await getInputInfo(services.fileStore, input)
+  if (sizeBytes === input.sizeBytes && modifiedAtMs === input.modifiedAtMs) return input
+
+  const probedInput = await probeVideo(services, input).catch((error: unknown) => {
+    if (!(error instanceof JobError)) throw error
+    throw new JobError('media', `“${input.name}” has changed. ${error.message}`, { cause: error })
+  })
+  const withChosenTrack = selectAudioTrack(probedInput, input.audioStreamIndex)
+  const hasChosenTrack = withChosenTrack.audioStreamIndex !== null
+  return { ...(hasChosenTrack ? withChosenTrack : probedInput), id: input.id }
+}
+
+/** Throws a media error if an input was deleted or replaced while the job ran. */
+export async function assertInputsUnchanged(
+  fileStore: FileStore,
+  inputs: readonly MediaInput[],
+): Promise<void> {
+  for (const input of inputs) {
+    // A cloud provider can renew the modification time on a read, so only the size is compared.
+    if ((await getInputInfo(fileStore, input)).sizeBytes !== input.sizeBytes) {
+      throw new JobError('media', `“${input.name}” changed while it was being read. Tap Retry.`)
+    }
+  }
+}

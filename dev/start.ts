@@ -1,0 +1,57 @@
+import path from 'node:path'
+import { prepareDeviceDirectory } from './host/server/device-directory'
+import { findFfmpegProblem } from './host/server/ffmpeg-check'
+import { startHostServer } from './host/server/host-server'
+import { buildBundle, startMetro } from './host/server/metro'
+
+const DATA_DIRECTORY = path.resolve(process.env.DATA_DIRECTORY || path.join(__dirname, '.data'))
+
+async function startPreview(): Promise<void> {
+  const ffmpegProblem = findFfmpegProblem()
+  if (ffmpegProblem) throw new Error(ffmpegProblem)
+
+  const entitlementServer = await startEntitlementServer()
+  console.log('Building the app and the sample videos. Only the first start is slow.')
+  const [metro] = await Promise.all([startWarmMetro(), prepareDeviceDirectory(DATA_DIRECTORY)])
+  const hostServer = await startHostServer({
+    dataDirectory: DATA_DIRECTORY,
+    appOrigin: metro.origin,
+    entitlementServerUrl: entitlementServer?.url,
+    onForbidden: (error) => console.error(error.message),
+  })
+  console.log(`\nSubweld is running at ${hostServer.appUrl}\nPress Ctrl+C to stop it.`)
+
+  await Promise.race([metro.exited, waitForStopSignal()])
+  await Promise.all([hostServer.close(), metro.close(), entitlementServer?.close()])
+}
+
+async function startEntitlementServer() {
+  const databaseUrl = process.env.DATABASE_URL
+  if (!databaseUrl) {
+    console.log('DATABASE_URL is not set, so Restore by order number has no server to reach.')
+    return null
+  }
+  const { startDevServer, TEST_ORDER_NOS } = await import('./server/dev-server')
+  const server = await startDevServer({ databaseUrl, port: 0 })
+  console.log(`The entitlement server is at ${server.url}. Restore ${TEST_ORDER_NOS.restorable}.`)
+  return server
+}
+
+async function startWarmMetro() {
+  const metro = await startMetro()
+  // The page shows a build error too, and reloads once the source is corrected.
+  await buildBundle(metro.origin).catch((error: Error) => console.error(error.message))
+  return metro
+}
+
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve))
+}
+
+startPreview().then(
+  () => process.exit(0),
+  (error: Error) => {
+    console.error(error.message)
+    process.exit(1)
+  },
+)

@@ -1,0 +1,67 @@
+import type { LogFragment } from '../../../modules/media-encoder'
+
+/** The level under which FFmpegKit delivers what ffprobe would print to stdout. */
+const REPORT_LEVEL = -16
+const INFO_LEVEL = 32
+const LOG_LEVELS: Record<string, number> = { quiet: -8, fatal: 8, error: 16, warning: 24 }
+const LOG_LEVEL_OPTIONS = ['-v', '-loglevel']
+
+/**
+ * Removes the log level option from `args`. FFmpegKit has one level for the whole process, so a
+ * quiet probe would hide the subtitle warnings of the job that runs beside it.
+ */
+export function extractLogLevel(args: readonly string[]): { args: string[]; maxLevel: number } {
+  const optionIndex = args.findIndex((argument) => LOG_LEVEL_OPTIONS.includes(argument))
+  if (optionIndex < 0) return { args: [...args], maxLevel: INFO_LEVEL }
+  return {
+    args: [...args.slice(0, optionIndex), ...args.slice(optionIndex + 2)],
+    maxLevel: LOG_LEVELS[args[optionIndex + 1] ?? ''] ?? INFO_LEVEL,
+  }
+}
+
+/** Returns ffprobe's report, which shares its channel with log messages. */
+export function getProbeReport(fragments: readonly LogFragment[]): string {
+  return fragments
+    .filter(({ level }) => level === REPORT_LEVEL)
+    .map(({ text }) => text)
+    .join('')
+}
+
+interface LogCollector {
+  addFragment(fragment: LogFragment): void
+  /** Takes the session's whole log, since its result can overtake its last events. */
+  finish(allFragments: readonly LogFragment[]): string[]
+}
+
+/** Joins the fragments at or below `maxLevel` into lines. */
+export function createLogCollector(
+  maxLevel: number,
+  onLogLine?: (line: string) => void,
+): LogCollector {
+  const lines: string[] = []
+  let partialLine = ''
+  let fragmentCount = 0
+
+  function addText(text: string): void {
+    const completeLines = (partialLine + text).split(/[\r\n]/)
+    partialLine = completeLines.pop() ?? ''
+    for (const line of completeLines.filter(Boolean)) {
+      lines.push(line)
+      onLogLine?.(line)
+    }
+  }
+
+  function addFragment({ level, text }: LogFragment): void {
+    fragmentCount += 1
+    if (level <= maxLevel) addText(text)
+  }
+
+  return {
+    addFragment,
+    finish(allFragments) {
+      allFragments.slice(fragmentCount).forEach(addFragment)
+      addText('\n')
+      return lines
+    },
+  }
+}

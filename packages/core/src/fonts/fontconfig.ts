@@ -1,3 +1,5 @@
+import { BUNDLED_FONTS } from './bundled-font-catalog'
+
 interface FontconfigPaths {
   fontDirectories: readonly string[]
   cacheDirectory: string
@@ -14,6 +16,10 @@ export function buildFontconfigXml({ fontDirectories, cacheDirectory }: Fontconf
     '<fontconfig>',
     ...fontDirectories.map((directory) => `<dir>${escapeXml(directory)}</dir>`),
     `<cachedir>${escapeXml(cacheDirectory)}</cachedir>`,
+    // libass takes its fallback order from the generic family sans-serif.
+    '<alias binding="strong"><family>sans-serif</family><prefer>',
+    ...BUNDLED_FONTS.map(({ family }) => `<family>${family}</family>`),
+    '</prefer></alias>',
     '</fontconfig>',
   ].join('\n')
 }

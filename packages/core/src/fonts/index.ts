@@ -1,2 +1,7 @@
+export * from './bundled-font-catalog'
+export * from './bundled-font-faces'
 export * from './font'
+export * from './font-coverage'
 export * from './fontconfig'
+export * from './imported-fonts'
+export * from './read-font-faces'

@@ -1,2 +1,5 @@
+export { findSubtitleFailure } from './engine-failures'
+export { findFontProblems } from './font-problems'
+export { prepareSubtitleTrack } from './prepare-track'
 export * from './subtitle-style'
 export * from './subtitle-track'

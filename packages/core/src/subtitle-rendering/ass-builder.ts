@@ -1,0 +1,108 @@
+import type { FrameSize } from '../media'
+import type { Cue, SubtitleDocument } from '../subtitles'
+import { EVENT_FORMAT_LINE, formatTime, STYLE_FORMAT_LINE } from './ass-syntax'
+import { insertBreakPoints } from './break-points'
+import { assignFonts, type FontRunResult } from './font-runs'
+import type { FontSet } from './font-set'
+import { createAssHeader, createSrtHeader, type ScriptStyle } from './script-header'
+import { convertSrtText } from './srt-markup'
+import { DEFAULT_SUBTITLE_STYLE, type SubtitleStyle } from './subtitle-style'
+
+/** Tags that change or animate the font, its size or its scale; drawings; karaoke. */
+const TYPESET_TAG_PATTERN = /\\(?:f[ns]|t\(|r|p\d|[kK])/
+const POSITION_TAG_PATTERN = /\\(?:pos|move)\(/
+const KANA_PATTERN = /[\u3041-\u30FA]/
+const IDEOGRAPH_PATTERN = /[\u4E00-\u9FFF]/
+const LANGUAGE_SAMPLE_CUE_COUNT = 500
+/** Above the half that a file with both a Chinese and a Japanese line for each cue has. */
+const JAPANESE_CUE_FRACTION = 0.6
+
+export interface AssBuilderOptions {
+  document: SubtitleDocument
+  /** Ignored for ASS. */
+  style: SubtitleStyle | null
+  /** The video's displayed size. */
+  video: FrameSize
+  fonts: FontSet
+}
+
+export interface CueLayout extends FontRunResult {
+  style: ScriptStyle
+}
+
+export interface AssBuilder {
+  styles: readonly ScriptStyle[]
+  /** The lines before the first Dialogue line. The Style lines start at `firstStyleIndex`. */
+  headerLines: readonly string[]
+  firstStyleIndex: number
+  /** The lines after the last Dialogue line. */
+  footerLines: readonly string[]
+  layOutCue(cue: Cue): CueLayout
+  formatDialogue(cue: Cue, layout: CueLayout, offsetMs: number): string
+}
+
+/** A Japanese cue can consist of ideographs alone, so the file as a whole decides. */
+function isJapaneseDocument({ cues }: SubtitleDocument): boolean {
+  const sample = cues
+    .slice(0, LANGUAGE_SAMPLE_CUE_COUNT)
+    .filter((cue) => IDEOGRAPH_PATTERN.test(cue.text))
+  const kanaCueCount = sample.filter((cue) => KANA_PATTERN.test(cue.text)).length
+  return kanaCueCount > sample.length * JAPANESE_CUE_FRACTION
+}
+
+function formatEventFields(fields: Cue['assFields'], style: ScriptStyle): string {
+  if (!fields) return `${style.fields.Name},,0,0,0,`
+  const { marginl, marginr, marginv, effect = '' } = fields
+  return `${style.fields.Name},,${marginl || 0},${marginr || 0},${marginv || 0},${effect}`
+}
+
+/** Writes the script that libass draws, for both the job and the preview. */
+export function createAssBuilder({ document, style, video, fonts }: AssBuilderOptions): AssBuilder {
+  const { infoLines, styles, embeddedFontLines } = document.assHeader
+    ? createAssHeader(document.assHeader, video, fonts)
+    : createSrtHeader(style ?? DEFAULT_SUBTITLE_STYLE, video, fonts)
+  const stylesByName = new Map(styles.map((scriptStyle) => [scriptStyle.fields.Name, scriptStyle]))
+  const isJapanese = isJapaneseDocument(document)
+  const leadingLines = ['[Script Info]', ...infoLines, '', '[V4+ Styles]', STYLE_FORMAT_LINE]
+
+  function getCueStyle({ assFields }: Cue): ScriptStyle {
+    const namedStyle = assFields && stylesByName.get(assFields.style ?? '')
+    return namedStyle ?? stylesByName.get('Default') ?? styles[0]!
+  }
+
+  return {
+    styles,
+    headerLines: [
+      ...leadingLines,
+      ...styles.map(({ fields }) => `Style: ${Object.values(fields).join(',')}`),
+      '',
+      '[Events]',
+      EVENT_FORMAT_LINE,
+    ],
+    firstStyleIndex: leadingLines.length,
+    footerLines: embeddedFontLines.length > 0 ? ['', '[Fonts]'].concat(embeddedFontLines) : [],
+
+    layOutCue(cue) {
+      const cueStyle = getCueStyle(cue)
+      const sourceText = cue.assFields ? cue.text : convertSrtText(cue.text)
+      const canInsertTags = !TYPESET_TAG_PATTERN.test(sourceText)
+      const canWrap = canInsertTags && !POSITION_TAG_PATTERN.test(sourceText)
+      const text = canWrap ? insertBreakPoints(sourceText, cueStyle.lineEms) : sourceText
+      const result = assignFonts(text, {
+        fonts,
+        style: cueStyle,
+        stylesByName,
+        isJapanese: isJapanese || KANA_PATTERN.test(text),
+        canInsertTags,
+      })
+      // An unreadable cue keeps its characters, so that libass reports them and the job fails.
+      return { ...result, text: result.isUnreadable ? text : result.text, style: cueStyle }
+    },
+
+    formatDialogue(cue, layout, offsetMs) {
+      const times = `${formatTime(cue.startMs + offsetMs)},${formatTime(cue.endMs + offsetMs)}`
+      const fields = formatEventFields(cue.assFields, layout.style)
+      return `Dialogue: ${cue.assFields?.layer || 0},${times},${fields},${layout.text}`
+    },
+  }
+}

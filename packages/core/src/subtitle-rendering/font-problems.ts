@@ -1,0 +1,73 @@
+import type { Cue, SubtitleProblem } from '../subtitles'
+import { createScheduler } from '../subtitles/scheduler'
+import { DEFAULT_FONT_FAMILY } from '../fonts'
+import { createAssBuilder, type CueLayout } from './ass-builder'
+import { normalizeFontName } from './ass-syntax'
+import { createLineProblem } from './line-problems'
+import type { SubtitleStyle } from './subtitle-style'
+import { loadFontSet, type FontSources, type RenderingServices } from './supplied-fonts'
+
+const MAX_QUOTED_CHARACTER_COUNT = 3
+
+interface FontCheckOptions extends FontSources {
+  /** Null for ASS, and for the default style. */
+  style: SubtitleStyle | null
+  signal?: AbortSignal
+}
+
+function getCueLocation(cue: Cue) {
+  return { cueIndex: cue.cueIndex, sourceLines: cue.textLines }
+}
+
+function createGlyphProblem(cue: Cue, { missingCharacters, isUnreadable }: CueLayout) {
+  const quoted = missingCharacters
+    .slice(0, MAX_QUOTED_CHARACTER_COUNT)
+    .map((character) => `“${character}”`)
+    .join(', ')
+  const pronoun = missingCharacters.length > 1 ? 'them' : 'it'
+  const otherCount = missingCharacters.length - MAX_QUOTED_CHARACTER_COUNT
+  return createLineProblem(getCueLocation(cue), missingCharacters, {
+    code: 'missing_glyph',
+    severity: isUnreadable ? 'error' : 'warning',
+    explanation: isUnreadable
+      ? 'No font can draw the words of this cue. Import a font for its language.'
+      : `No font can draw ${quoted}${otherCount > 0 ? ` and ${otherCount} more` : ''}, so the video won’t show ${pronoun}.`,
+  })
+}
+
+/**
+ * Finds, in line order, each font that an ASS file uses and the app lacks, and each cue with a
+ * character that no font can draw. A problem is an error when the job would fail because of it.
+ */
+export async function findFontProblems(
+  services: RenderingServices,
+  options: FontCheckOptions,
+): Promise<SubtitleProblem[]> {
+  const { document, style, video, signal } = options
+  const fonts = await loadFontSet(services, options)
+  const builder = createAssBuilder({ document, style, video, fonts })
+  const problems: SubtitleProblem[] = []
+  const checkedFontNames = new Set<string>()
+
+  function checkFont(name: string, location: Parameters<typeof createLineProblem>[0]): void {
+    if (checkedFontNames.has(normalizeFontName(name))) return
+    checkedFontNames.add(normalizeFontName(name))
+    if (fonts.hasFont(name)) return
+    problems.push(
+      createLineProblem(location, [name], {
+        code: 'missing_font',
+        severity: 'warning',
+        explanation: `Subweld doesn’t have the font “${name}”. Import it, or ${DEFAULT_FONT_FAMILY} takes its place.`,
+      }),
+    )
+  }
+
+  await createScheduler({ signal }).forEach(document.cues, { endProgress: 1 }, (cue) => {
+    const layout = builder.layOutCue(cue)
+    const { fields, sourceLine } = layout.style
+    if (sourceLine) checkFont(fields.Fontname, { cueIndex: null, sourceLines: [sourceLine] })
+    for (const name of layout.fontNames) checkFont(name, getCueLocation(cue))
+    if (layout.missingCharacters.length > 0) problems.push(createGlyphProblem(cue, layout))
+  })
+  return problems.sort((first, second) => first.lineNumber - second.lineNumber)
+}

@@ -1,0 +1,151 @@
+import { hasGlyph, type FontFace } from '../fonts'
+import { isEscapeSequence, isOverrideBlock, splitTokens } from './ass-syntax'
+import { classifyCharacter, type CharacterClass } from './character-classes'
+import type { FontSet } from './font-set'
+import { formatFontSize, type ScriptStyle } from './script-header'
+
+const FONT_TAG_PATTERN = /\\(fn|r|p(?=\d))([^\\}]*)/g
+const HAS_FONT_TAG_PATTERN = /\\(?:fn|r|p\d)/
+const STYLE_FONT_TAGS = '{\\fn\\fs}'
+const MISSING_LETTER_PLACEHOLDER = '\u25A1'
+
+export interface FontRunContext {
+  fonts: FontSet
+  style: ScriptStyle
+  stylesByName: ReadonlyMap<string, ScriptStyle>
+  isJapanese: boolean
+  /** False when the text has tags whose effect an inserted tag would undo. */
+  canInsertTags: boolean
+}
+
+export interface FontRunResult {
+  text: string
+  /** The faces that override tags select and that supply missing characters. */
+  extraFaces: readonly FontFace[]
+  /** The names in `\fn` tags. */
+  fontNames: readonly string[]
+  /** Characters that no font has. `text` has a box for each letter, and omits the others. */
+  missingCharacters: readonly string[]
+  /** True when no font has half or more of the letters. */
+  isUnreadable: boolean
+  hasVisibleText: boolean
+}
+
+const NONE: readonly never[] = []
+
+/** Marks must stay with their letter, and a tag would end the run that bidi reorders as one. */
+function continuesRun(character: CharacterClass, isRightToLeftRun: boolean): boolean {
+  return character.isMark || character.isSpace || (isRightToLeftRun && !character.isLetter)
+}
+
+function assignFontsByCharacter(text: string, context: FontRunContext): FontRunResult {
+  const { fonts, style } = context
+  const extraFaces = new Set<FontFace>()
+  const fontNames: string[] = []
+  const missingCharacters = new Set<string>()
+  let result = ''
+  let eventStyle = style
+  let selectedFace = style.face
+  let runFace = style.face
+  let isRightToLeftRun = false
+  let isDrawing = false
+  let hasVisibleText = false
+  /** Drawable letters minus missing letters. */
+  let letterBalance = 0
+  let hasMissingLetter = false
+
+  function applyTags(block: string): void {
+    for (const [, tag, argument = ''] of block.matchAll(FONT_TAG_PATTERN)) {
+      if (tag === 'p') {
+        isDrawing = Number.parseInt(argument) > 0
+        continue
+      }
+      if (tag === 'r') eventStyle = context.stylesByName.get(argument.trim()) ?? style
+      const fontName = tag === 'fn' && argument.trim() !== '0' ? argument.trim() : ''
+      selectedFace = runFace = fontName ? fonts.getFace(fontName) : eventStyle.face
+      extraFaces.add(selectedFace)
+      fontNames.push(fontName || eventStyle.fields.Fontname)
+    }
+  }
+
+  function findFace(token: string, character: CharacterClass): FontFace | null {
+    const codePoint = token.codePointAt(0)!
+    if (continuesRun(character, isRightToLeftRun) && hasGlyph(runFace, codePoint)) return runFace
+    if (hasGlyph(selectedFace, codePoint)) return selectedFace
+    return fonts.findFallback(token, context.isJapanese)
+  }
+
+  function appendCharacter(token: string, face: FontFace): void {
+    if (face !== runFace && context.canInsertTags) {
+      result +=
+        face === style.face
+          ? STYLE_FONT_TAGS
+          : `{\\fn${face.family}\\fs${formatFontSize(style.emSize, face)}}`
+    }
+    if (face !== runFace) extraFaces.add(face)
+    runFace = face
+    result += token
+  }
+
+  for (const token of splitTokens(text)) {
+    if (isOverrideBlock(token)) {
+      if (!context.canInsertTags) applyTags(token)
+      result += token
+      continue
+    }
+    const character = isDrawing || isEscapeSequence(token) ? null : classifyCharacter(token)
+    if (!character || character.isInvisible) {
+      hasVisibleText ||= isDrawing
+      result += token
+      continue
+    }
+    const face = findFace(token, character)
+    if (face) {
+      appendCharacter(token, face)
+      hasVisibleText ||= !character.isSpace
+      if (character.isLetter) {
+        letterBalance += 1
+        isRightToLeftRun = character.isRightToLeft
+      }
+    } else if (fonts.hasUnreadableFont) {
+      hasVisibleText = true
+      result += token
+    } else if (character.isSpace) {
+      result += ' '
+    } else {
+      missingCharacters.add(token)
+      if (!character.isLetter) continue
+      letterBalance -= 1
+      hasMissingLetter = true
+      const placeholderFace = fonts.findFallback(MISSING_LETTER_PLACEHOLDER, false)!
+      appendCharacter(MISSING_LETTER_PLACEHOLDER, placeholderFace)
+    }
+  }
+
+  return {
+    text: result,
+    extraFaces: [...extraFaces],
+    fontNames,
+    missingCharacters: [...missingCharacters],
+    isUnreadable: hasMissingLetter && letterBalance <= 0,
+    hasVisibleText,
+  }
+}
+
+/**
+ * Selects a font for each character of ASS event text that the style's font lacks. libass's own
+ * fallback would draw Japanese in Chinese forms, and Arabic at two thirds of the size.
+ */
+export function assignFonts(text: string, context: FontRunContext): FontRunResult {
+  const isPlain =
+    context.fonts.isFullyCovered(text, context.style.face) && !HAS_FONT_TAG_PATTERN.test(text)
+  if (!isPlain) return assignFontsByCharacter(text, context)
+  return {
+    text,
+    extraFaces: NONE,
+    fontNames: NONE,
+    missingCharacters: NONE,
+    isUnreadable: false,
+    hasVisibleText: text !== '',
+  }
+}

@@ -1,0 +1,82 @@
+import type { FrameSize } from '../media'
+import { createScheduler } from '../subtitles/scheduler'
+import { createAssBuilder } from './ass-builder'
+import type { ScriptStyle } from './script-header'
+import { getSourceMapUri, type SourceMapEntry } from './source-map'
+import type { SubtitleStyle } from './subtitle-style'
+import type { SubtitleTrack } from './subtitle-track'
+import {
+  extractAttachedFonts,
+  loadFontSet,
+  type FontSources,
+  type RenderingServices,
+} from './supplied-fonts'
+
+interface TrackOptions extends FontSources {
+  /** Null for ASS. */
+  style: SubtitleStyle | null
+  offsetMs: number
+  /** The output's size. */
+  frameSize: FrameSize
+  directoryUri: string
+}
+
+function createEntry(
+  scriptLineNumber: number,
+  { fields }: ScriptStyle,
+  cueIndex: SourceMapEntry['cueIndex'],
+  sourceLines: SourceMapEntry['sourceLines'],
+): SourceMapEntry {
+  const { Name: styleName, Fontname: fontName } = fields
+  return { scriptLineNumber, cueIndex, styleName, fontName, sourceLines }
+}
+
+/**
+ * Writes the script, its source map and the fonts that it uses into `directoryUri`. The track does
+ * not depend on an imported font afterwards.
+ */
+export async function prepareSubtitleTrack(
+  services: RenderingServices,
+  options: TrackOptions,
+): Promise<SubtitleTrack> {
+  const { fileStore } = services
+  const { document, style, offsetMs, importedFonts, video, frameSize, directoryUri } = options
+  const fonts = await loadFontSet(services, options)
+  const builder = createAssBuilder({
+    document,
+    style,
+    fonts,
+    video: document.assHeader ? video : frameSize,
+  })
+
+  const lines = [...builder.headerLines]
+  const entries = builder.styles.flatMap((scriptStyle, index) =>
+    scriptStyle.sourceLine
+      ? createEntry(builder.firstStyleIndex + index + 1, scriptStyle, null, [
+          scriptStyle.sourceLine,
+        ])
+      : [],
+  )
+  const usedFamilies = new Set<string>()
+  await createScheduler().forEach(document.cues, { endProgress: 1 }, (cue) => {
+    if (cue.endMs + offsetMs <= 0) return
+    const layout = builder.layOutCue(cue)
+    lines.push(builder.formatDialogue(cue, layout, offsetMs))
+    entries.push(createEntry(lines.length, layout.style, cue.cueIndex, cue.textLines))
+    usedFamilies.add(layout.style.face.family)
+    for (const face of layout.extraFaces) usedFamilies.add(face.family)
+  })
+
+  const track = {
+    assUri: `${directoryUri}/subtitles.ass`,
+    fontsDirectoryUri: `${directoryUri}/fonts`,
+  }
+  await fileStore.write(track.assUri, `${lines.concat(builder.footerLines).join('\n')}\n`)
+  await fileStore.write(getSourceMapUri(track), JSON.stringify(entries))
+  await fileStore.createDirectory(track.fontsDirectoryUri)
+  if (document.assHeader) await extractAttachedFonts(services, video, track.fontsDirectoryUri)
+  for (const font of importedFonts.filter(({ family }) => usedFamilies.has(family))) {
+    await fileStore.copy(font.fileUri, `${track.fontsDirectoryUri}/${font.id}.ttf`)
+  }
+  return track
+}

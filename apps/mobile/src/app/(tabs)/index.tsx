@@ -1,0 +1,5 @@
+import { HomeScreen } from '@/features/jobs/HomeScreen'
+
+export default function HomeRoute() {
+  return <HomeScreen />
+}

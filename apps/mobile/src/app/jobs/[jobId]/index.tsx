@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router'
+import { JobDetailScreen } from '@/features/jobs/JobDetailScreen'
+
+export default function JobDetailRoute() {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>()
+  return <JobDetailScreen jobId={jobId} />
+}

@@ -1,0 +1,62 @@
+import type { NotificationPermission } from '@subweld/core/services'
+import Bell from 'lucide-react-native/icons/bell'
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import { Switch } from 'react-native'
+import { useStore } from 'zustand'
+import { ListRow } from '@/components/ListRow'
+import { RowGroup } from '@/components/RowGroup'
+import { useExternalValue } from '@/hooks/use-external-value'
+import { useServices, useStores } from '@/stores/stores-context'
+import { colors } from '@/theme/tokens'
+
+const LABEL = 'Notify when a job ends'
+const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, string> = {
+  granted: 'Allowed in system settings',
+  denied: 'Blocked in system settings',
+  undetermined: 'Subweld asks when you start a job',
+}
+
+export function NotificationSettings() {
+  const { notifier, device } = useServices()
+  const { settings } = useStores()
+  const isEnabled = useStore(settings, (state) => state.notificationsEnabled)
+  const { value: permission, reload } = useExternalValue(() => notifier.getPermission())
+
+  async function setIsEnabled(notificationsEnabled: boolean) {
+    await settings.getState().update({ notificationsEnabled })
+    if (!notificationsEnabled || permission !== 'undetermined') return
+    await notifier.requestPermission()
+    reload()
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Bell}
+        label={LABEL}
+        description={permission ? PERMISSION_DESCRIPTIONS[permission] : 'Checking permission…'}
+        accessory={
+          <Switch
+            aria-label={LABEL}
+            value={isEnabled}
+            onValueChange={(value) => void setIsEnabled(value)}
+            trackColor={{ false: colors.strongBorder, true: colors.accent }}
+            ios_backgroundColor={colors.strongBorder}
+            thumbColor={colors.white}
+          />
+        }
+      />
+      {isEnabled && permission === 'denied' && (
+        <ListRow
+          icon={ExternalLink}
+          iconColor="accent"
+          label="Open system settings"
+          labelColor="accent"
+          description="Until you allow notifications, alerts show only inside the app."
+          trailingIcon={null}
+          onPress={() => void device.openSystemSettings()}
+        />
+      )}
+    </RowGroup>
+  )
+}

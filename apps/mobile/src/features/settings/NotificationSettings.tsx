@@ -1,13 +1,12 @@
 import type { NotificationPermission } from '@subweld/core/services'
 import Bell from 'lucide-react-native/icons/bell'
 import ExternalLink from 'lucide-react-native/icons/external-link'
-import { Switch } from 'react-native'
 import { useStore } from 'zustand'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
+import { Toggle } from '@/components/Toggle'
 import { useExternalValue } from '@/hooks/use-external-value'
 import { useServices, useStores } from '@/stores/stores-context'
-import { colors } from '@/theme/tokens'
 
 const LABEL = 'Notify when a job ends'
 const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, string> = {
@@ -36,13 +35,10 @@ export function NotificationSettings() {
         label={LABEL}
         description={permission ? PERMISSION_DESCRIPTIONS[permission] : 'Checking permission…'}
         accessory={
-          <Switch
-            aria-label={LABEL}
-            value={isEnabled}
-            onValueChange={(value) => void setIsEnabled(value)}
-            trackColor={{ false: colors.strongBorder, true: colors.accent }}
-            ios_backgroundColor={colors.strongBorder}
-            thumbColor={colors.white}
+          <Toggle
+            accessibilityLabel={LABEL}
+            isOn={isEnabled}
+            onChange={(isOn) => void setIsEnabled(isOn)}
           />
         }
       />

@@ -1,6 +1,7 @@
 import { getUserMessage } from '@subweld/core/errors'
+import type { Font } from '@subweld/core/fonts'
 import type { JobQueue } from '@subweld/core/jobs'
-import type { MediaInput } from '@subweld/core/media'
+import { selectAudioTrack, type MediaInput } from '@subweld/core/media'
 import type { Services, VideoSource } from '@subweld/core/services'
 import type { SubtitleStyle } from '@subweld/core/subtitle-rendering'
 import {
@@ -17,6 +18,7 @@ import {
   type ValidationOptions,
 } from '@subweld/core/subtitles'
 import { createStore } from 'zustand/vanilla'
+import { addFontProblems } from './add-font-problems'
 import { pickVideos, type RejectedFile, type VideoPickResult } from './pick-videos'
 
 interface BurnDraft {
@@ -25,7 +27,7 @@ interface BurnDraft {
   video: MediaInput | null
   isPickingVideo: boolean
   lastVideoPickResult: VideoPickResult | null
-  /** Validated against `video` and `offsetMs`, except while `validationProgress` is set. */
+  /** Validated against `video`, `offsetMs` and the fonts, unless `validationProgress` is set. */
   document: SubtitleDocument | null
   /** The last picked subtitle file, if it could not be read. */
   rejectedSubtitle: RejectedFile | null
@@ -50,6 +52,8 @@ interface BurnDraftState extends BurnDraft {
   undoAllCorrections(): Promise<void>
   setEncoding(encoding: string): Promise<void>
   setOffset(offsetMs: number): Promise<void>
+  /** Sets the imported fonts that the subtitles are checked against. */
+  setImportedFonts(importedFonts: readonly Font[]): Promise<void>
   setStyle(style: SubtitleStyle | null): void
   setAudioStreamIndex(audioStreamIndex: number): void
   reset(): void
@@ -78,6 +82,7 @@ export function createBurnDraftStore(
   })
   /** Aborted when the draft is discarded. */
   let abortController = new AbortController()
+  let importedFonts: readonly Font[] = []
   let lastValidation: Promise<unknown> = Promise.resolve()
 
   return createStore<BurnDraftState>()((set, get) => {
@@ -91,7 +96,13 @@ export function createBurnDraftStore(
         if (signal.aborted) return
         const { video, offsetMs } = get()
         const onProgress = (validationProgress: number) => update({ validationProgress })
-        update(await validate({ videoDurationMs: video?.durationMs, offsetMs, signal, onProgress }))
+        const options = { videoDurationMs: video?.durationMs, offsetMs, signal, onProgress }
+        const changes = await validate(options)
+        if (changes.document && video) {
+          const fontSources = { document: changes.document, video, importedFonts }
+          changes.document = await addFontProblems(services, { ...fontSources, signal })
+        }
+        update(changes)
       })
       const settledValidation = validation.catch(() => undefined)
       lastValidation = settledValidation
@@ -108,7 +119,8 @@ export function createBurnDraftStore(
     function reviseDocument(revise: Revision) {
       return queueValidation(async (options) => {
         const { document } = get()
-        return document ? { document: await revise(document, options) } : {}
+        const result = document && (await revise(document, options))
+        return result === document ? {} : { document: result }
       })
     }
 
@@ -135,7 +147,7 @@ export function createBurnDraftStore(
 
       async pickSubtitle() {
         const { signal } = abortController
-        let name = 'The subtitle file'
+        let name = 'that file'
         try {
           const file = await services.filePicker.pickSubtitle()
           if (!file || signal.aborted) return
@@ -191,11 +203,19 @@ export function createBurnDraftStore(
         return revalidateDocument()
       },
 
+      async setImportedFonts(fonts) {
+        importedFonts = fonts
+        if (get().document) await revalidateDocument()
+      },
+
       setStyle: (style) => set({ style }),
 
       setAudioStreamIndex(audioStreamIndex) {
         const { video } = get()
-        if (video) set({ video: { ...video, audioStreamIndex } })
+        if (!video) return
+        set({ video: selectAudioTrack(video, audioStreamIndex) })
+        // The video's duration follows its audio track.
+        void revalidateDocument()
       },
 
       reset() {

@@ -13,6 +13,11 @@ function isDrawn(cue: Cue): boolean {
   return cue.endMs > cue.startMs && cue.text !== ''
 }
 
+/** Whether any part of the cue falls inside the video. */
+export function isInsideVideo(cue: Cue, { videoDurationMs = Infinity, offsetMs = 0 }: VideoTiming) {
+  return cue.endMs + offsetMs > 0 && cue.startMs + offsetMs < videoDurationMs
+}
+
 /** Finds where `timeMs` is written in the cue's timing line. */
 function findTimeRanges(cue: Cue, timeMs: number): TextRange[] {
   const format = cue.assFields ? 'ass' : 'srt'
@@ -61,10 +66,11 @@ export async function checkOverlaps(
  */
 export async function checkVideoRange(
   cues: readonly Cue[],
-  { videoDurationMs = Infinity, offsetMs = 0 }: VideoTiming,
+  timing: VideoTiming,
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<void> {
+  const { videoDurationMs = Infinity, offsetMs = 0 } = timing
   const lead = offsetMs === 0 ? 'It' : 'With the timing shift, it'
   const videoLength = formatClockTime(videoDurationMs)
 
@@ -94,9 +100,7 @@ export async function checkVideoRange(
     return createFault('past_video_end', cue.endMs, `runs ${overrun} past the end of the video.`)
   }
 
-  const hasVisibleCue = cues.some(
-    (cue) => isDrawn(cue) && cue.endMs + offsetMs > 0 && cue.startMs + offsetMs < videoDurationMs,
-  )
+  const hasVisibleCue = cues.some((cue) => isDrawn(cue) && isInsideVideo(cue, timing))
   const firstCue = cues.find(isDrawn)
   const firstFault = firstCue && findFault(firstCue)
   // A cue that could not be parsed may still fall inside the video.

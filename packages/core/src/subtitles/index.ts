@@ -1,3 +1,4 @@
+export { isInsideVideo } from './cue-checks'
 export * from './cue-text'
 export * from './encoding-choices'
 export {

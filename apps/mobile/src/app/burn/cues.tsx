@@ -1,0 +1,5 @@
+import { CueListScreen } from '@/features/burn/CueListScreen'
+
+export default function CueListRoute() {
+  return <CueListScreen />
+}

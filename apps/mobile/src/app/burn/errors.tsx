@@ -1,0 +1,5 @@
+import { SubtitleErrorsScreen } from '@/features/burn/SubtitleErrorsScreen'
+
+export default function SubtitleErrorsRoute() {
+  return <SubtitleErrorsScreen />
+}

@@ -1,0 +1,5 @@
+import { NewBurnScreen } from '@/features/burn/NewBurnScreen'
+
+export default function NewBurnRoute() {
+  return <NewBurnScreen />
+}

@@ -1,0 +1,34 @@
+import type { SubtitleProblem } from '@subweld/core/subtitles'
+import type { ReactNode } from 'react'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { CardHeading } from './CardHeading'
+import { LineExcerpt } from './LineExcerpt'
+import { formatLocation, PROBLEM_LABELS } from './problem-labels'
+
+interface ProblemCardProps {
+  problem: SubtitleProblem
+  /** The actions that resolve the problem. */
+  children?: ReactNode
+}
+
+export function ProblemCard({ problem, children }: ProblemCardProps) {
+  const { lineNumber, lineText, ranges, severity } = problem
+  const tone = severity === 'error' ? 'danger' : 'warning'
+  return (
+    <Card>
+      <CardHeading
+        title={formatLocation(problem)}
+        badgeLabel={severity === 'error' ? 'Error' : 'Warning'}
+        badgeTone={tone}
+      />
+      {lineText.trim() !== '' && (
+        <LineExcerpt lines={[{ lineNumber, text: lineText, ranges }]} markTone={tone} />
+      )}
+      <AppText variant="detail" color="secondary">
+        <AppText variant="detail">{PROBLEM_LABELS[problem.code]}.</AppText> {problem.explanation}
+      </AppText>
+      {children}
+    </Card>
+  )
+}

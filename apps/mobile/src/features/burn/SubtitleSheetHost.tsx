@@ -1,0 +1,68 @@
+import { useState } from 'react'
+import { useStore } from 'zustand'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Button } from '@/components/Button'
+import { useStores } from '@/stores/stores-context'
+import type { EditorTarget } from './editor-target'
+import { EncodingSheet } from './EncodingSheet'
+import { LineEditorSheet } from './LineEditorSheet'
+import { ShiftTimingSheet } from './ShiftTimingSheet'
+
+export type SubtitleSheet =
+  | { type: 'editor'; target: EditorTarget }
+  | { type: 'encoding' }
+  | { type: 'shift' }
+  | { type: 'replace' }
+
+/** Holds a screen's open sheet. Pass `sheet` and `closeSheet` to a `SubtitleSheetHost`. */
+export function useSubtitleSheets() {
+  const { burnDraft } = useStores()
+  const [sheet, openSheet] = useState<SubtitleSheet | null>(null)
+
+  /** Opens the picker, after a question if that would discard the user's corrections. */
+  function replaceSubtitle() {
+    const { document, pickSubtitle } = burnDraft.getState()
+    if (document?.edits.size) openSheet({ type: 'replace' })
+    else void pickSubtitle()
+  }
+
+  return { sheet, openSheet, closeSheet: () => openSheet(null), replaceSubtitle }
+}
+
+interface SubtitleSheetHostProps {
+  sheet: SubtitleSheet | null
+  onClose: () => void
+}
+
+export function SubtitleSheetHost({ sheet, onClose }: SubtitleSheetHostProps) {
+  const { burnDraft } = useStores()
+  const document = useStore(burnDraft, (state) => state.document)
+  if (!sheet || !document) return null
+
+  switch (sheet.type) {
+    case 'editor':
+      return <LineEditorSheet document={document} target={sheet.target} onClose={onClose} />
+    case 'encoding':
+      return <EncodingSheet document={document} onClose={onClose} />
+    case 'shift':
+      return <ShiftTimingSheet document={document} onClose={onClose} />
+    case 'replace':
+      return (
+        <BottomSheet
+          title="Replace these subtitles?"
+          message={`Your corrections to ${document.name} won’t carry over to another file.`}
+          onClose={onClose}
+        >
+          <Button
+            variant="danger"
+            label="Pick another file"
+            onPress={() => {
+              onClose()
+              void burnDraft.getState().pickSubtitle()
+            }}
+          />
+          <Button variant="secondary" label="Keep these" onPress={onClose} />
+        </BottomSheet>
+      )
+  }
+}

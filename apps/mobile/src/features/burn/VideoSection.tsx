@@ -1,0 +1,92 @@
+import { formatClockTime, formatFileSize, formatFrameSize } from '@subweld/core/formatting'
+import type { MediaInput } from '@subweld/core/media'
+import Film from 'lucide-react-native/icons/film'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { AccessDeniedNotice } from '@/components/AccessDeniedNotice'
+import { Card } from '@/components/Card'
+import { DashedButton } from '@/components/DashedButton'
+import { Notice } from '@/components/Notice'
+import { SectionLabel } from '@/components/SectionLabel'
+import { TextButton } from '@/components/TextButton'
+import { Thumbnail } from '@/components/Thumbnail'
+import { VideoPoster } from '@/components/VideoPoster'
+import { VideoSourceSheet } from '@/components/VideoSourceSheet'
+import type { VideoPickResult } from '@/stores/pick-videos'
+import { useStores } from '@/stores/stores-context'
+import { FileSummary } from './FileSummary'
+
+/** `isCompact` shrinks the video to a row, to leave room for a subtitle error. */
+export function VideoSection({ isCompact }: { isCompact: boolean }) {
+  const { burnDraft } = useStores()
+  const video = useStore(burnDraft, (state) => state.video)
+  const isPicking = useStore(burnDraft, (state) => state.isPickingVideo)
+  const pickResult = useStore(burnDraft, (state) => state.lastVideoPickResult)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  return (
+    <>
+      <SectionLabel label="Video" />
+      {pickResult && <PickFailureNotice result={pickResult} />}
+      {video && !isPicking ? (
+        <VideoCard video={video} isCompact={isCompact} onChange={() => setIsSheetOpen(true)} />
+      ) : (
+        <DashedButton
+          icon={Film}
+          label={isPicking ? 'Getting your video…' : 'Pick video'}
+          description={
+            isPicking
+              ? 'A long video, or one stored in the cloud, can take a while.'
+              : 'From your photo library or files'
+          }
+          isBusy={isPicking}
+          onPress={() => setIsSheetOpen(true)}
+          style={!isCompact && styles.slot}
+        />
+      )}
+      {isSheetOpen && (
+        <VideoSourceSheet
+          title="Pick a video"
+          onSelect={(source) => void burnDraft.getState().pickVideo(source)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  )
+}
+
+function PickFailureNotice({ result }: { result: VideoPickResult }) {
+  if (result.status === 'denied') return <AccessDeniedNotice />
+  if (result.status === 'failed') {
+    return <Notice tone="danger" title="No video was added" message={result.message} />
+  }
+  const [file] = result.rejectedFiles
+  return file && <Notice tone="danger" title={`Can’t use ${file.name}`} message={file.message} />
+}
+
+interface VideoCardProps {
+  video: MediaInput
+  isCompact: boolean
+  onChange: () => void
+}
+
+function VideoCard({ video, isCompact, onChange }: VideoCardProps) {
+  const picture = { uri: video.thumbnailUri, durationMs: video.durationMs }
+  const facts = [formatFrameSize(video), formatFileSize(video.sizeBytes)]
+  return (
+    <Card isFlush>
+      {!isCompact && <VideoPoster {...picture} frameSize={video} />}
+      <FileSummary
+        name={video.name}
+        facts={isCompact ? facts : [formatClockTime(video.durationMs), ...facts]}
+        leading={isCompact && <Thumbnail {...picture} />}
+        accessory={
+          <TextButton label="Change" accessibilityLabel="Change video" onPress={onChange} />
+        }
+      />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ slot: { minHeight: 200 } })

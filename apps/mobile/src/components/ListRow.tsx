@@ -13,6 +13,7 @@ interface ListRowProps {
   icon?: LucideIcon
   iconColor?: ColorName
   labelColor?: ColorName
+  isLabelStrong?: boolean
   /** Shortens a label that comes from the user, such as a file name. */
   labelLineCount?: number
   /** A pressable row has a chevron unless this is another icon, or null. */
@@ -30,6 +31,7 @@ export function ListRow({
   icon: Icon,
   iconColor = 'secondary',
   labelColor = 'primary',
+  isLabelStrong = false,
   labelLineCount,
   trailingIcon,
   accessory,
@@ -41,7 +43,11 @@ export function ListRow({
     <>
       {Icon && <Icon size={sizes.icon} color={colors[iconColor]} />}
       <View style={styles.text}>
-        <AppText color={labelColor} numberOfLines={labelLineCount}>
+        <AppText
+          variant={isLabelStrong ? 'strong' : 'body'}
+          color={labelColor}
+          numberOfLines={labelLineCount}
+        >
           {label}
         </AppText>
         {description !== undefined && (

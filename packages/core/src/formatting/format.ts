@@ -44,3 +44,8 @@ const CODEC_LABELS: Record<string, string> = {
 export function formatCodec(codecName: string): string {
   return CODEC_LABELS[codecName] ?? codecName.toUpperCase()
 }
+
+/** Formats as "30 fps" or "29.97 fps". */
+export function formatFrameRate(fps: number): string {
+  return `${Number(fps.toFixed(2))} fps`
+}

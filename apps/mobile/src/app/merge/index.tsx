@@ -1,0 +1,5 @@
+import { MergeScreen } from '@/features/merge/MergeScreen'
+
+export default function MergeRoute() {
+  return <MergeScreen />
+}

@@ -1,0 +1,69 @@
+import { Picker } from '@react-native-picker/picker'
+import { outputSettingsSchema } from '@subweld/core/encoding'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Button } from '@/components/Button'
+import { useStores } from '@/stores/stores-context'
+import { colors, fontFamilies, radii, sizes, spacing, typography } from '@/theme/tokens'
+import type { AdvancedField } from './advanced-fields'
+
+/** Edits one output setting. The choice is stored at once, and later jobs start from it. */
+export function AdvancedFieldSheet({
+  field,
+  onClose,
+}: {
+  field: AdvancedField
+  onClose: () => void
+}) {
+  const { outputSettings, update } = useStore(useStores().settings)
+
+  function selectOption(index: number) {
+    const value = field.options[index]?.value
+    void update({
+      outputSettings: outputSettingsSchema.parse({ ...outputSettings, [field.key]: value }),
+    })
+  }
+
+  return (
+    <BottomSheet
+      title={field.label}
+      message={field.explanation}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <View style={styles.field}>
+        <Picker
+          aria-label={field.label}
+          prompt={field.label}
+          selectedValue={outputSettings[field.key]}
+          onValueChange={(_value, index) => selectOption(index)}
+          dropdownIconColor={colors.secondary}
+          style={styles.picker}
+          itemStyle={styles.item}
+        >
+          {field.options.map(({ value, label }) => (
+            <Picker.Item key={value} value={value} label={label} />
+          ))}
+        </Picker>
+      </View>
+    </BottomSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: {
+    paddingHorizontal: spacing.gap,
+    borderRadius: radii.control,
+    backgroundColor: colors.raised,
+  },
+  picker: {
+    minHeight: sizes.button,
+    borderWidth: 0,
+    backgroundColor: colors.raised,
+    color: colors.primary,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.body.fontSize,
+  },
+  item: { color: colors.primary, fontFamily: fontFamilies.regular },
+})

@@ -1,0 +1,55 @@
+import { getUserMessage } from '@subweld/core/errors'
+import type { JobQueue } from '@subweld/core/jobs'
+import { importVideo, type MediaInput } from '@subweld/core/media'
+import { AccessDeniedError, type Services, type VideoSource } from '@subweld/core/services'
+
+export interface RejectedFile {
+  name: string
+  /** The cause, in the user's words. */
+  message: string
+}
+
+export type VideoPickResult =
+  /** Both lists are empty when the user dismissed the picker. */
+  | { status: 'picked'; videos: MediaInput[]; rejectedFiles: RejectedFile[]; excessCount: number }
+  | { status: 'denied' }
+  | { status: 'failed'; message: string }
+
+interface PickVideosOptions {
+  source: VideoSource
+  /** Files past this count are not probed, and are reported as `excessCount`. */
+  maxCount: number
+  /** Removes the copies and grants of files that cannot be used. */
+  releaseInputs: JobQueue['releaseInputs']
+}
+
+/** Opens the system picker and probes each file. One unreadable file does not affect the others. */
+export async function pickVideos(
+  services: Services,
+  { source, maxCount, releaseInputs }: PickVideosOptions,
+): Promise<VideoPickResult> {
+  try {
+    const files = await services.filePicker.pickVideos({ source, allowsMultiple: maxCount > 1 })
+    const outcomes = await Promise.all(
+      files.slice(0, maxCount).map((file) =>
+        importVideo(services, file).catch((error: unknown): RejectedFile => ({
+          name: file.name,
+          message: getUserMessage(error, 'This video can’t be read.'),
+        })),
+      ),
+    )
+    const videos = outcomes.filter((outcome) => 'uri' in outcome)
+    const unusedFiles = files.filter((file) => !videos.some((video) => video.uri === file.uri))
+    await releaseInputs(unusedFiles.map(({ uri }) => ({ uri, thumbnailUri: null })))
+    return {
+      status: 'picked',
+      videos,
+      rejectedFiles: outcomes.filter((outcome) => 'message' in outcome),
+      excessCount: files.length - outcomes.length,
+    }
+  } catch (error) {
+    if (error instanceof AccessDeniedError) return { status: 'denied' }
+    const message = getUserMessage(error, 'The video couldn’t be opened. Try picking it again.')
+    return { status: 'failed', message }
+  }
+}

@@ -1,7 +1,5 @@
 import type { LogFragment } from '../../../modules/media-encoder'
 
-/** The level under which FFmpegKit delivers what ffprobe would print to stdout. */
-const REPORT_LEVEL = -16
 const INFO_LEVEL = 32
 const LOG_LEVELS: Record<string, number> = { quiet: -8, fatal: 8, error: 16, warning: 24 }
 const LOG_LEVEL_OPTIONS = ['-v', '-loglevel']
@@ -17,14 +15,6 @@ export function extractLogLevel(args: readonly string[]): { args: string[]; maxL
     args: [...args.slice(0, optionIndex), ...args.slice(optionIndex + 2)],
     maxLevel: LOG_LEVELS[args[optionIndex + 1] ?? ''] ?? INFO_LEVEL,
   }
-}
-
-/** Returns ffprobe's report, which shares its channel with log messages. */
-export function getProbeReport(fragments: readonly LogFragment[]): string {
-  return fragments
-    .filter(({ level }) => level === REPORT_LEVEL)
-    .map(({ text }) => text)
-    .join('')
 }
 
 interface LogCollector {

@@ -1,7 +1,7 @@
 import type { Encoder, EncoderProgress, EncoderResult } from '@subweld/core/services'
 import type { MediaEncoderModule, SessionResult } from '../../../modules/media-encoder'
 import { runWithOpenDocuments, type DocumentAccess } from './document-inputs'
-import { createLogCollector, extractLogLevel, getProbeReport } from './engine-log'
+import { createLogCollector, extractLogLevel } from './engine-log'
 
 const RUN_ARGUMENTS = ['-nostdin', '-nostats', '-stats_period', '0.25']
 const CANCELLED_RETURN_CODE = 255
@@ -38,7 +38,7 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
   let activeSessionCount = 0
 
   /** FFmpegKit keeps the log of every session in memory until all of them are cleared. */
-  async function trackSession(execute: () => Promise<SessionResult>): Promise<SessionResult> {
+  async function trackSession<T>(execute: () => Promise<T>): Promise<T> {
     activeSessionCount += 1
     try {
       return await execute()
@@ -106,12 +106,12 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
 
       async probe(uri, args) {
         try {
-          const { returnCode, fragments } = await runWithOpenDocuments(
+          const { returnCode, report } = await runWithOpenDocuments(
             documentAccess,
-            [...extractLogLevel(args).args, '-hide_banner', '-i', resolvePath(uri)],
+            [...extractLogLevel(args).args, '-i', resolvePath(uri)],
             (resolvedArgs) => trackSession(() => mediaEncoder.probe(resolvedArgs)),
           )
-          return { isSuccessful: returnCode === 0, output: getProbeReport(fragments) }
+          return { isSuccessful: returnCode === 0, output: report }
         } catch {
           // The document cannot be opened, which ffprobe also reports as a failure.
           return { isSuccessful: false, output: '' }

@@ -9,6 +9,17 @@ import { handleError } from './handle-error'
 const MAX_BODY_BYTES = 32 * 1024
 const REQUEST_TIMEOUT_MS = 15_000
 
+/** `close` would otherwise wait for the keep-alive timeout of each connection that was busy. */
+function closeConnectionsOnShutdown(server: FastifyInstance): void {
+  let isClosing = false
+  server.addHook('preClose', async () => {
+    isClosing = true
+  })
+  server.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('Connection', 'close')
+  })
+}
+
 /** Migrates the database and returns a server that is not yet listening. */
 export async function createServer(
   config: Omit<ServerConfig, 'host' | 'port'>,
@@ -25,6 +36,7 @@ export async function createServer(
   })
   server.setErrorHandler(handleError)
   server.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'not_found' }))
+  closeConnectionsOnShutdown(server)
 
   await migrateDatabase(config.databaseUrl)
   const pool = createPool(config.databaseUrl)

@@ -6,8 +6,8 @@ import { z } from 'zod'
 import { ReceiptRefusedError, type SignedPurchase } from './receipt-trust'
 
 // Apple's root also certifies developers' keys. These extensions mark the App Store's own chain.
-export const APP_STORE_LEAF_OID = '1.2.840.113635.100.6.11.1'
-export const APP_STORE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1'
+const APP_STORE_LEAF_OID = '1.2.840.113635.100.6.11.1'
+const APP_STORE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1'
 
 const certificateSchema = z
   .base64()

@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from 'entities/decode'
+import { decodeHTMLStrict } from 'entities'
 import type { Cue, SubtitleDocument } from './subtitle-document'
 
 const SRT_MARKUP = /<\/?(?:[ibus]\s*|font(?:\s[^<>]*)?)>|\{\\an[1-9]\}/gi

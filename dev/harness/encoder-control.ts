@@ -4,7 +4,7 @@ import type { Encoder, EncoderProgress, EncoderResult } from '@subweld/core/serv
 export interface EncoderControl {
   /** Reads inputs at `speed` times real time. */
   limitSpeed(speed: number): void
-  /** The next command to reach `processedMs` of output stays there until released or cancelled. */
+  /** The next video command to reach `processedMs` of output stays there until released or cancelled. */
   holdAt(processedMs: number): void
   /** Ends the hold. With `result`, the held command reports that in place of its own result. */
   release(result?: EncoderResult): void
@@ -53,9 +53,11 @@ export function createControlledEncoders(createEncoder: () => Encoder) {
       ...encoder,
       probe: (uri, args) => probeHold.then(() => encoder.probe(uri, args)),
       async run(args, onProgress, onLogLine) {
+        const isAudioCommand = args.includes('-c:a')
         function reportProgress(progress: EncoderProgress) {
           if (reachedHold) return
-          reachedHold = hold && progress.processedMs >= hold.processedMs ? hold : null
+          if (!isAudioCommand && hold && progress.processedMs >= hold.processedMs)
+            reachedHold = hold
           onProgress?.(reachedHold ? rewindProgress(progress, reachedHold.processedMs) : progress)
         }
         runningCommandCount += 1

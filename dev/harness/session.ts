@@ -5,6 +5,7 @@ import type { Browser, Page } from 'playwright-core'
 import { createHostServices } from '../host/host-services'
 import { prepareDeviceDirectory } from '../host/server/device-directory'
 import { startHostServer } from '../host/server/host-server'
+import { buildBundle } from '../host/server/metro'
 import { SWITCHES_STORAGE_KEY, type Switches } from '../preview/switches'
 import { createControlledEncoders } from './encoder-control'
 import { createPhoneControls } from './phone-controls'
@@ -12,7 +13,7 @@ import { SCREEN_SIZES } from './screen-sizes'
 import { createJobSeeder } from './seed-jobs'
 
 const ACTION_TIMEOUT_MS = 30_000
-const LAUNCH_TIMEOUT_MS = 120_000
+const LONG_TIMEOUT_MS = 120_000
 
 export interface SessionOptions {
   switches?: Partial<Switches>
@@ -65,8 +66,13 @@ export async function createSession(browser: Browser, appOrigin: string, options
       const url = new URL(hostServer.appUrl)
       url.pathname = route
       await phoneControls.setScreenSize(SCREEN_SIZES.phone)
-      await page.goto(url.href, { timeout: LAUNCH_TIMEOUT_MS })
-      await page.locator('#root').getByText(/\S/).first().waitFor({ timeout: LAUNCH_TIMEOUT_MS })
+      const [bundle] = await Promise.all([
+        page.waitForResponse(/\.bundle\?/, { timeout: LONG_TIMEOUT_MS }),
+        page.goto(url.href, { timeout: LONG_TIMEOUT_MS }),
+      ])
+      // Rejects with Metro's description of the build error.
+      if (!bundle.ok()) await buildBundle(appOrigin)
+      await page.locator('#root').getByText(/\S/).first().waitFor()
     },
 
     /** Taps the visible button with this accessible name, or a name that contains it. */
@@ -78,7 +84,7 @@ export async function createSession(browser: Browser, appOrigin: string, options
       await ((await exactButtons.count()) > 0 ? exactButtons : buttons).last().click()
     },
 
-    async waitForText(text: string | RegExp, timeoutMs = LAUNCH_TIMEOUT_MS) {
+    async waitForText(text: string | RegExp, timeoutMs = LONG_TIMEOUT_MS) {
       await page.getByText(text).filter({ visible: true }).first().waitFor({ timeout: timeoutMs })
     },
 

@@ -11,6 +11,7 @@ export const FLAG_OPTIONS = createSet(`
   -y -n -an -vn -sn -dn -hide_banner -nostdin -nostats -copyts -start_at_zero -noaccurate_seek
   -noautorotate -autorotate -shortest -xerror -bitexact -count_packets -count_frames -show_format
   -show_streams -show_packets -show_frames -show_error -show_chapters -ignore_unknown -noautoscale
+  -nofind_stream_info
 `)
 
 export const VALUE_OPTIONS = createSet(`
@@ -21,6 +22,7 @@ export const VALUE_OPTIONS = createSet(`
   -max_interleave_delta -color_primaries -color_trc -colorspace -color_range -sws_flags -update
   -probesize -analyzeduration -skip_frame -err_detect -strict -enc_time_base -aspect -discard
   -of -print_format -show_entries -select_streams -read_intervals -show_data_hash
+  -seek_timestamp -chroma_sample_location
 `)
 
 export const FILTER_OPTIONS = createSet('-vf -af -filter -filter_complex')
@@ -32,7 +34,7 @@ export const CODEC_PARAMETERS = createSet(`
   pools frame-threads info colorprim transfer colormatrix range
 `)
 
-export const FORMATS = createSet('concat lavfi mp4 mov matroska image2 mjpeg null')
+export const FORMATS = createSet('concat lavfi mp4 mov matroska image2 mjpeg jpeg_pipe null')
 
 /** Demuxers that read only the file that they are given. Playlist formats are left out. */
 export const INPUT_FORMATS = createSet(`

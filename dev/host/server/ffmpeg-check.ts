@@ -9,11 +9,11 @@ export function findFfmpegProblem(): string | null {
     spawnSync(binaryPath, ['-hide_banner', '-help', topic], { encoding: 'utf8' }).stdout
 
   const filterHelp = readHelp(FFMPEG_PATH, 'filter=ass')
-  if (filterHelp == null) return `FFmpeg was not found: ${INSTALL_HINT}`
+  if (!filterHelp) return `FFmpeg was not found: ${INSTALL_HINT}`
   if (!filterHelp.includes('Filter ass')) return `FFmpeg has no "ass" filter: ${INSTALL_HINT}`
   if (!readHelp(FFMPEG_PATH, 'encoder=libx264').includes('Encoder libx264')) {
     return `FFmpeg has no libx264 encoder: ${INSTALL_HINT}`
   }
-  if (readHelp(FFPROBE_PATH, 'long') == null) return `ffprobe was not found: ${INSTALL_HINT}`
+  if (!readHelp(FFPROBE_PATH, 'demuxer=mov')) return `ffprobe was not found: ${INSTALL_HINT}`
   return null
 }

@@ -1,75 +1,93 @@
 import fs from 'node:fs'
-import path from 'node:path'
 import * as allowlist from './ffmpeg-allowlist'
 import { assertPathAllowed, ForbiddenError } from './path-guard'
 
-const INPUT_FORMATS = [...allowlist.INPUT_FORMATS].join(',')
+type CheckPath = (filePath: string) => void
 
-/** Stops a file that is really a playlist from making FFmpeg open the files or URLs in it. */
-function getInputRestrictions(formats: string): string[] {
-  return ['-protocol_whitelist', 'file', '-format_whitelist', formats]
+interface Argument {
+  /** Null for a positional argument, which FFmpeg takes as an output path. */
+  option: string | null
+  /** Null for a flag. */
+  value: string | null
 }
 
 /** Returns the ffprobe arguments to use, or throws if `args` names a file. */
 export function guardProbeArguments(args: readonly string[]): string[] {
-  for (let index = 0; index < args.length; index += 1) {
-    const option = args[index]!
-    if (allowlist.FLAG_OPTIONS.has(option)) continue
-    assertListed(allowlist.VALUE_OPTIONS, option, 'option')
-    index += 1
+  const guardedArgs: string[] = []
+  let requestedFormats: string | null = null
+  for (const { option, value } of parseArguments(args)) {
+    if (option === null) throw new ForbiddenError(`The argument "${value}" is not an option.`)
+    if (option === '-format_whitelist') {
+      requestedFormats = value
+    } else if (value === null) {
+      guardedArgs.push(option)
+    } else {
+      assertListed(allowlist.VALUE_OPTIONS, option, 'option')
+      guardedArgs.push(option, value)
+    }
   }
-  return [...getInputRestrictions(INPUT_FORMATS), ...args]
+  return [...buildInputRestrictions(requestedFormats), ...guardedArgs]
 }
 
 /** Returns the FFmpeg arguments to use, or throws if they could reach outside `dataDirectory`. */
 export function guardRunArguments(dataDirectory: string, args: readonly string[]): string[] {
-  const checkPath = (filePath: string) =>
-    assertPathAllowed(dataDirectory, filePath.replace(/^file:/, ''))
-  const remainingArgs = [...args]
+  const checkPath = (filePath: string) => assertPathAllowed(dataDirectory, filePath)
   const guardedArgs: string[] = []
+  // These two apply to the next input or output only.
   let format: string | null = null
+  let requestedFormats: string | null = null
 
-  while (remainingArgs.length > 0) {
-    const argument = remainingArgs.shift()!
-    const option = argument.split(':')[0]!
-    if (!/^-./.test(argument)) {
-      if (format !== 'null' || argument !== '-') checkPath(argument)
-      format = null
-      guardedArgs.push(argument)
+  for (const { option, value } of parseArguments(args)) {
+    if (option === '-format_whitelist') {
+      requestedFormats = value
       continue
     }
-    if (allowlist.FLAG_OPTIONS.has(option)) {
-      guardedArgs.push(argument)
-      continue
-    }
-
-    const value = remainingArgs.shift() ?? ''
-    if (option === '-i') {
-      guardedArgs.push(...guardInput(value, format, checkPath))
-      format = null
+    if (value === null) {
+      // A flag opens no file.
+    } else if (option === null) {
+      if (format !== 'null' || value !== '-') checkPath(value)
+    } else if (option === '-i' && format === 'lavfi') {
+      checkFilterGraph(value, checkPath)
+    } else if (option === '-i') {
+      checkPath(value)
+      if (format === 'concat') checkConcatList(value, checkPath)
+      guardedArgs.push(...buildInputRestrictions(requestedFormats, format === 'concat'))
     } else if (option === '-f') {
       assertListed(allowlist.FORMATS, value, 'format')
       format = value
     } else {
-      checkOption(option, value, checkPath)
+      checkOption(removeStreamSpecifier(option), value, checkPath)
     }
-    guardedArgs.push(argument, value)
+    if (option === null || option === '-i') format = requestedFormats = null
+    guardedArgs.push(...[option, value].filter((text) => text !== null))
   }
   return guardedArgs
 }
 
-type CheckPath = (filePath: string) => void
-
-/** Returns the options to put before the input. */
-function guardInput(input: string, format: string | null, checkPath: CheckPath): string[] {
-  if (format === 'lavfi') {
-    checkFilterGraph(input, checkPath)
-    return []
+function parseArguments(args: readonly string[]): Argument[] {
+  const parsedArguments: Argument[] = []
+  const iterator = args.values()
+  for (const text of iterator) {
+    if (!/^-./.test(text)) {
+      parsedArguments.push({ option: null, value: text })
+    } else {
+      const isFlag = allowlist.FLAG_OPTIONS.has(removeStreamSpecifier(text))
+      parsedArguments.push({ option: text, value: isFlag ? null : (iterator.next().value ?? '') })
+    }
   }
-  checkPath(input)
-  if (format !== 'concat') return getInputRestrictions(INPUT_FORMATS)
-  checkConcatList(input.replace(/^file:/, ''), checkPath)
-  return getInputRestrictions(`concat,${INPUT_FORMATS}`)
+  return parsedArguments
+}
+
+function removeStreamSpecifier(option: string): string {
+  return option.replace(/:.*/s, '')
+}
+
+/** Stops a file that is really a playlist from making FFmpeg open the files or URLs in it. */
+function buildInputRestrictions(requestedFormats: string | null, isConcatList = false): string[] {
+  const formats = [...allowlist.INPUT_FORMATS, ...(isConcatList ? ['concat'] : [])].filter(
+    (format) => requestedFormats?.split(',').includes(format) ?? true,
+  )
+  return ['-protocol_whitelist', 'file', '-format_whitelist', formats.join(',') || 'none']
 }
 
 function checkOption(option: string, value: string, checkPath: CheckPath): void {
@@ -79,7 +97,7 @@ function checkOption(option: string, value: string, checkPath: CheckPath): void 
     return assertListed(allowlist.VALUE_OPTIONS, option, 'option')
   }
   for (const parameter of value.split(':')) {
-    assertListed(allowlist.CODEC_PARAMETERS, parameter.split('=')[0]!, 'codec parameter')
+    assertListed(allowlist.CODEC_PARAMETERS, splitAtEqualsSign(parameter)[0], 'codec parameter')
   }
 }
 
@@ -110,8 +128,7 @@ function checkConcatList(listPath: string, checkPath: CheckPath): void {
       .filter(Boolean)
     if (directive === undefined || directive.startsWith('#')) continue
     if (directive !== 'file') assertListed(allowlist.CONCAT_DIRECTIVES, directive, 'directive')
-    else if (/^(file:|\/)/.test(entry)) checkPath(entry)
-    else checkPath(path.dirname(listPath) + path.sep + entry)
+    else checkPath(entry)
   }
 }
 

@@ -17,8 +17,10 @@ const LANGUAGE_SAMPLE_CUE_COUNT = 500
 /** Above the half that a file with both a Chinese and a Japanese line for each cue has. */
 const JAPANESE_CUE_FRACTION = 0.6
 
-export interface AssBuilderOptions {
-  document: SubtitleDocument
+export type SubtitleContent = Pick<SubtitleDocument, 'cues' | 'assHeader'>
+
+interface AssBuilderOptions {
+  document: SubtitleContent
   /** Ignored for ASS. */
   style: SubtitleStyle | null
   /** The video's displayed size. */
@@ -30,19 +32,17 @@ export interface CueLayout extends FontRunResult {
   style: ScriptStyle
 }
 
-export interface AssBuilder {
+interface AssBuilder {
   styles: readonly ScriptStyle[]
-  /** The lines before the first Dialogue line. The Style lines start at `firstStyleIndex`. */
-  headerLines: readonly string[]
-  firstStyleIndex: number
-  /** The lines after the last Dialogue line. */
-  footerLines: readonly string[]
+  firstStyleLineNumber: number
+  firstDialogueLineNumber: number
   layOutCue(cue: Cue): CueLayout
   formatDialogue(cue: Cue, layout: CueLayout, offsetMs: number): string
+  formatScript(dialogueLines: readonly string[]): string
 }
 
 /** A Japanese cue can consist of ideographs alone, so the file as a whole decides. */
-function isJapaneseDocument({ cues }: SubtitleDocument): boolean {
+function isJapaneseDocument({ cues }: SubtitleContent): boolean {
   const sample = cues
     .slice(0, LANGUAGE_SAMPLE_CUE_COUNT)
     .filter((cue) => IDEOGRAPH_PATTERN.test(cue.text))
@@ -64,6 +64,13 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
   const stylesByName = new Map(styles.map((scriptStyle) => [scriptStyle.fields.Name, scriptStyle]))
   const isJapanese = isJapaneseDocument(document)
   const leadingLines = ['[Script Info]', ...infoLines, '', '[V4+ Styles]', STYLE_FORMAT_LINE]
+  const headerLines = [
+    ...leadingLines,
+    ...styles.map(({ fields }) => `Style: ${Object.values(fields).join(',')}`),
+    ...['', '[Events]', EVENT_FORMAT_LINE],
+  ]
+  const fontsSection =
+    embeddedFontLines.length > 0 ? `\n[Fonts]\n${embeddedFontLines.join('\n')}\n` : ''
 
   function getCueStyle({ assFields }: Cue): ScriptStyle {
     const namedStyle = assFields && stylesByName.get(assFields.style ?? '')
@@ -72,15 +79,8 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
 
   return {
     styles,
-    headerLines: [
-      ...leadingLines,
-      ...styles.map(({ fields }) => `Style: ${Object.values(fields).join(',')}`),
-      '',
-      '[Events]',
-      EVENT_FORMAT_LINE,
-    ],
-    firstStyleIndex: leadingLines.length,
-    footerLines: embeddedFontLines.length > 0 ? ['', '[Fonts]'].concat(embeddedFontLines) : [],
+    firstStyleLineNumber: leadingLines.length + 1,
+    firstDialogueLineNumber: headerLines.length + 1,
 
     layOutCue(cue) {
       const cueStyle = getCueStyle(cue)
@@ -104,5 +104,8 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
       const fields = formatEventFields(cue.assFields, layout.style)
       return `Dialogue: ${cue.assFields?.layer || 0},${times},${fields},${layout.text}`
     },
+
+    formatScript: (dialogueLines) =>
+      `${headerLines.join('\n')}\n${dialogueLines.join('\n')}\n${fontsSection}`,
   }
 }

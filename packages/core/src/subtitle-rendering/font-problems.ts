@@ -1,6 +1,7 @@
+import { DEFAULT_FONT_FAMILY } from '../fonts'
+import type { MediaInput } from '../media'
 import type { Cue, SubtitleProblem } from '../subtitles'
 import { createScheduler } from '../subtitles/scheduler'
-import { DEFAULT_FONT_FAMILY } from '../fonts'
 import { createAssBuilder, type CueLayout } from './ass-builder'
 import { normalizeFontName } from './ass-syntax'
 import { createLineProblem } from './line-problems'
@@ -10,6 +11,7 @@ import { loadFontSet, type FontSources, type RenderingServices } from './supplie
 const MAX_QUOTED_CHARACTER_COUNT = 3
 
 interface FontCheckOptions extends FontSources {
+  video: MediaInput
   /** Null for ASS, and for the default style. */
   style: SubtitleStyle | null
   signal?: AbortSignal

@@ -9,7 +9,7 @@ const HAS_FONT_TAG_PATTERN = /\\(?:fn|r|p\d)/
 const STYLE_FONT_TAGS = '{\\fn\\fs}'
 const MISSING_LETTER_PLACEHOLDER = '\u25A1'
 
-export interface FontRunContext {
+interface FontRunContext {
   fonts: FontSet
   style: ScriptStyle
   stylesByName: ReadonlyMap<string, ScriptStyle>

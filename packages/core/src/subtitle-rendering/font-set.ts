@@ -11,13 +11,11 @@ import {
 import { normalizeFontName } from './ass-syntax'
 
 /** The fonts that an ASS file embeds and that its video has attached. */
-export interface SuppliedFonts {
+interface SuppliedFonts {
   faces: readonly FontFace[]
   /** True when a font could not be read here. libass reads more formats, and may still use it. */
   hasUnreadableFont: boolean
 }
-
-export const NO_SUPPLIED_FONTS: SuppliedFonts = { faces: [], hasUnreadableFont: false }
 
 /** The fonts that libass will have for one job. */
 export interface FontSet {

@@ -1,18 +1,19 @@
-import type { FrameSize } from '../media'
+import type { FrameSize, MediaInput } from '../media'
 import { createScheduler } from '../subtitles/scheduler'
 import { createAssBuilder } from './ass-builder'
 import type { ScriptStyle } from './script-header'
 import { getSourceMapUri, type SourceMapEntry } from './source-map'
 import type { SubtitleStyle } from './subtitle-style'
-import type { SubtitleTrack } from './subtitle-track'
+import { getTrackInDirectory, type SubtitleTrack } from './subtitle-track'
 import {
-  extractAttachedFonts,
   loadFontSet,
+  prepareFontsDirectory,
   type FontSources,
   type RenderingServices,
 } from './supplied-fonts'
 
 interface TrackOptions extends FontSources {
+  video: MediaInput
   /** Null for ASS. */
   style: SubtitleStyle | null
   offsetMs: number
@@ -49,10 +50,10 @@ export async function prepareSubtitleTrack(
     video: document.assHeader ? video : frameSize,
   })
 
-  const lines = [...builder.headerLines]
+  const dialogueLines: string[] = []
   const entries = builder.styles.flatMap((scriptStyle, index) =>
     scriptStyle.sourceLine
-      ? createEntry(builder.firstStyleIndex + index + 1, scriptStyle, null, [
+      ? createEntry(builder.firstStyleLineNumber + index, scriptStyle, null, [
           scriptStyle.sourceLine,
         ])
       : [],
@@ -61,20 +62,17 @@ export async function prepareSubtitleTrack(
   await createScheduler().forEach(document.cues, { endProgress: 1 }, (cue) => {
     if (cue.endMs + offsetMs <= 0) return
     const layout = builder.layOutCue(cue)
-    lines.push(builder.formatDialogue(cue, layout, offsetMs))
-    entries.push(createEntry(lines.length, layout.style, cue.cueIndex, cue.textLines))
+    const lineNumber = builder.firstDialogueLineNumber + dialogueLines.length
+    dialogueLines.push(builder.formatDialogue(cue, layout, offsetMs))
+    entries.push(createEntry(lineNumber, layout.style, cue.cueIndex, cue.textLines))
     usedFamilies.add(layout.style.face.family)
     for (const face of layout.extraFaces) usedFamilies.add(face.family)
   })
 
-  const track = {
-    assUri: `${directoryUri}/subtitles.ass`,
-    fontsDirectoryUri: `${directoryUri}/fonts`,
-  }
-  await fileStore.write(track.assUri, `${lines.concat(builder.footerLines).join('\n')}\n`)
+  const track = getTrackInDirectory(directoryUri)
+  await fileStore.write(track.assUri, builder.formatScript(dialogueLines))
   await fileStore.write(getSourceMapUri(track), JSON.stringify(entries))
-  await fileStore.createDirectory(track.fontsDirectoryUri)
-  if (document.assHeader) await extractAttachedFonts(services, video, track.fontsDirectoryUri)
+  await prepareFontsDirectory(services, options, track.fontsDirectoryUri)
   for (const font of importedFonts.filter(({ family }) => usedFamilies.has(family))) {
     await fileStore.copy(font.fileUri, `${track.fontsDirectoryUri}/${font.id}.ttf`)
   }

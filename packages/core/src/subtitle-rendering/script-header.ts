@@ -21,7 +21,7 @@ export interface ScriptStyle {
   lineEms: number
 }
 
-export interface ScriptHeader {
+interface ScriptHeader {
   infoLines: string[]
   styles: ScriptStyle[]
   embeddedFontLines: readonly string[]

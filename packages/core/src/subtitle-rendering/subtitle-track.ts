@@ -7,3 +7,7 @@ export const subtitleTrackSchema = z.object({
   fontsDirectoryUri: z.string(),
 })
 export type SubtitleTrack = z.infer<typeof subtitleTrackSchema>
+
+export function getTrackInDirectory(directoryUri: string): SubtitleTrack {
+  return { assUri: `${directoryUri}/subtitles.ass`, fontsDirectoryUri: `${directoryUri}/fonts` }
+}

@@ -2,16 +2,16 @@ import { TEMPORARY_DIRECTORY_URI } from '../files'
 import { MAX_FONT_BYTES, readFontFaces, type Font, type FontFace } from '../fonts'
 import { INPUT_WHITELIST_ARGUMENTS, type MediaInput } from '../media'
 import type { Services } from '../services'
-import type { SubtitleDocument } from '../subtitles'
+import type { SubtitleContent } from './ass-builder'
 import { decodeEmbeddedFonts } from './embedded-fonts'
 import { createFontSet, type FontSet } from './font-set'
 
 export type RenderingServices = Pick<Services, 'createEncoder' | 'createId' | 'fileStore'>
 
 export interface FontSources {
-  document: SubtitleDocument
+  document: SubtitleContent
   importedFonts: readonly Font[]
-  video: MediaInput
+  video: MediaInput | null
 }
 
 /** The faces of each font file; null for a file that cannot be read. */
@@ -29,13 +29,12 @@ function tryReadFontFaces(bytes: Uint8Array): FontFace[] | null {
 }
 
 /** Writes the fonts attached to a Matroska video into `directoryUri`, and returns their URIs. */
-export async function extractAttachedFonts(
+async function extractAttachedFonts(
   { createEncoder, fileStore }: RenderingServices,
   video: MediaInput,
   directoryUri: string,
 ): Promise<string[]> {
   await fileStore.createDirectory(directoryUri)
-  if (video.fontStreamIndexes.length === 0) return []
   const encoder = createEncoder()
   // The names stored in the video are not used, since they could point outside the directory.
   const getFontUri = (streamIndex: number) => `${directoryUri}/attached-${streamIndex}.ttf`
@@ -56,7 +55,6 @@ export async function extractAttachedFonts(
 
 async function readAttachedFaces(services: RenderingServices, video: MediaInput) {
   const { fileStore } = services
-  if (video.fontStreamIndexes.length === 0) return []
   const cachedFaceLists = attachedFacesByVideo.get(video)
   if (cachedFaceLists) return cachedFaceLists
 
@@ -75,18 +73,36 @@ async function readAttachedFaces(services: RenderingServices, video: MediaInput)
   return faceLists
 }
 
-/** Collects the fonts that libass will have. Only an ASS file can name a video's attached fonts. */
+/** Only an ASS file can name a font that is attached to the video. */
+function getVideoWithFonts({ document, video }: FontSources): MediaInput | null {
+  return document.assHeader && video?.fontStreamIndexes.length ? video : null
+}
+
+/** Creates a track's fonts directory, with the video's attached fonts in it. */
+export async function prepareFontsDirectory(
+  services: RenderingServices,
+  sources: FontSources,
+  directoryUri: string,
+): Promise<void> {
+  const video = getVideoWithFonts(sources)
+  if (video) await extractAttachedFonts(services, video, directoryUri)
+  else await services.fileStore.createDirectory(directoryUri)
+}
+
+/** Collects the fonts that libass will have. */
 export async function loadFontSet(
   services: RenderingServices,
-  { document, importedFonts, video }: FontSources,
+  sources: FontSources,
 ): Promise<FontSet> {
-  const faceLists = document.assHeader
-    ? [
-        ...(await decodeEmbeddedFonts(document.assHeader.embeddedFontLines)).map(tryReadFontFaces),
-        ...(await readAttachedFaces(services, video)),
-      ]
-    : []
-  return createFontSet(importedFonts, {
+  const video = getVideoWithFonts(sources)
+  const embeddedFonts = await decodeEmbeddedFonts(
+    sources.document.assHeader?.embeddedFontLines ?? [],
+  )
+  const faceLists = [
+    ...embeddedFonts.map(tryReadFontFaces),
+    ...(video ? await readAttachedFaces(services, video) : []),
+  ]
+  return createFontSet(sources.importedFonts, {
     faces: faceLists.flatMap((faces) => faces ?? []),
     hasUnreadableFont: faceLists.includes(null),
   })

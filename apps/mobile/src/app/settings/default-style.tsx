@@ -1,0 +1,1 @@
+export { DefaultStyleScreen as default } from '@/features/subtitle-style/DefaultStyleScreen'

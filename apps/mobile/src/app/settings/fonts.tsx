@@ -1,0 +1,1 @@
+export { FontsScreen as default } from '@/features/fonts/FontsScreen'

@@ -1,0 +1,82 @@
+import {
+  DEFAULT_SUBTITLE_STYLE,
+  SAMPLE_CUE,
+  SAMPLE_FRAME_SIZE,
+  SAMPLE_SUBTITLES,
+  type SubtitleStyle,
+} from '@subweld/core/subtitle-rendering'
+import { useState } from 'react'
+import { useStore } from 'zustand'
+import { shallow } from 'zustand/shallow'
+import { AppText } from '@/components/AppText'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Button } from '@/components/Button'
+import { ButtonRow } from '@/components/ButtonRow'
+import { Screen } from '@/components/Screen'
+import { navigateBack, ScreenHeader } from '@/components/ScreenHeader'
+import { useStores } from '@/stores/stores-context'
+import { PreviewCard } from './PreviewCard'
+import { StyleControls } from './StyleControls'
+import { useSubtitlePreview } from './use-subtitle-preview'
+
+/** Edits the style with which new SRT jobs start. Each change is stored at once. */
+export function DefaultStyleScreen() {
+  const { settings } = useStores()
+  const style = useStore(settings, (state) => state.defaultStyle)
+  const [isResetSheetOpen, setIsResetSheetOpen] = useState(false)
+  const preview = useSubtitlePreview(
+    { document: SAMPLE_SUBTITLES, video: null },
+    { cue: SAMPLE_CUE, frameTimeMs: 0, style },
+  )
+
+  function changeStyle(changes: Partial<SubtitleStyle>) {
+    const { defaultStyle, update } = settings.getState()
+    void update({ defaultStyle: { ...defaultStyle, ...changes } })
+  }
+
+  function resetStyle() {
+    setIsResetSheetOpen(false)
+    changeStyle(DEFAULT_SUBTITLE_STYLE)
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title="Default style" />
+          <PreviewCard preview={preview} frameSize={SAMPLE_FRAME_SIZE} cueText={SAMPLE_CUE.text} />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            label="Reset"
+            variant="secondary"
+            isDisabled={shallow(style, DEFAULT_SUBTITLE_STYLE)}
+            onPress={() => setIsResetSheetOpen(true)}
+          />
+          <Button label="Done" onPress={navigateBack} />
+        </ButtonRow>
+      }
+    >
+      <StyleControls style={style} onChange={changeStyle} />
+      <AppText variant="caption" color="secondary" isCentered>
+        New jobs with SRT subtitles start with this style.
+      </AppText>
+      {isResetSheetOpen && (
+        <BottomSheet
+          title="Reset the default style?"
+          message="It goes back to white Inter with a black outline."
+          onClose={() => setIsResetSheetOpen(false)}
+        >
+          <Button label="Reset style" variant="danger" onPress={resetStyle} />
+          <Button
+            label="Keep my style"
+            variant="plain"
+            onPress={() => setIsResetSheetOpen(false)}
+          />
+        </BottomSheet>
+      )}
+    </Screen>
+  )
+}

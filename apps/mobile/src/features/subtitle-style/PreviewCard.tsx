@@ -1,0 +1,76 @@
+import type { FrameSize } from '@subweld/core/media'
+import { Image } from 'expo-image'
+import type { ReactNode } from 'react'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { TextButton } from '@/components/TextButton'
+import { useServices } from '@/stores/stores-context'
+import { colors, contentColumn, sizes, spacing } from '@/theme/tokens'
+import type { PreviewState } from './use-subtitle-preview'
+
+const MAX_WINDOW_FRACTION = 0.39
+/** Leaves room for the focused field between the preview and the keyboard. */
+const MAX_WINDOW_FRACTION_WITH_KEYBOARD = 0.17
+const MIN_PICTURE_HEIGHT = 96
+
+interface PreviewCardProps {
+  preview: PreviewState
+  frameSize: FrameSize
+  /** The words in the picture, for screen readers. */
+  cueText: string
+  /** A bar of touch-target height under the picture. It is hidden while the keyboard is open. */
+  toolbar?: ReactNode
+}
+
+/** The picture that libass drew, shown whole, with nothing over the subtitle. */
+export function PreviewCard({ preview, frameSize, cueText, toolbar }: PreviewCardProps) {
+  const { fileStore } = useServices()
+  const window = useWindowDimensions()
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+
+  const width = Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.screen
+  const maxHeight = isKeyboardVisible
+    ? window.height * MAX_WINDOW_FRACTION_WITH_KEYBOARD
+    : window.height * MAX_WINDOW_FRACTION - (toolbar ? sizes.touchTarget : 0)
+  const fullHeight = (width * frameSize.height) / frameSize.width
+  const height = Math.max(MIN_PICTURE_HEIGHT, Math.min(fullHeight, maxHeight))
+
+  return (
+    <View style={styles.column}>
+      <Card isFlush>
+        <View style={[styles.picture, { height }]}>
+          {preview.imageUri && (
+            <Image
+              accessible
+              accessibilityLabel={`Preview: ${cueText}`}
+              source={{ uri: fileStore.getViewUri(preview.imageUri) }}
+              cachePolicy="none"
+              contentFit="contain"
+              style={[StyleSheet.absoluteFill, preview.isLoading && styles.outdated]}
+            />
+          )}
+          {preview.isLoading && (
+            <ActivityIndicator aria-label="Drawing the preview" color={colors.primary} />
+          )}
+          {preview.hasFailed && !preview.isLoading && (
+            <>
+              <AppText role="alert" variant="detail" color="secondary" isCentered>
+                The preview couldn’t be drawn.
+              </AppText>
+              <TextButton label="Try again" onPress={preview.retry} />
+            </>
+          )}
+        </View>
+        {!isKeyboardVisible && toolbar}
+      </Card>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { ...contentColumn, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.black },
+  outdated: { opacity: 0.6 },
+})

@@ -9,8 +9,16 @@ import { prepareFontconfig } from './host-fonts'
 import { resolveHostPath } from './host-paths'
 
 const PROGRESS_ARGUMENTS = ['-nostdin', '-nostats', '-progress', 'pipe:1', '-stats_period', '0.25']
+/** FFmpeg must never open the network, whatever an input refers to. */
+const PROTOCOL_ARGUMENTS = ['-protocol_whitelist', 'file']
 /** FFmpeg's exit code after it handles a termination signal. */
 const SIGNALLED_EXIT_CODE = 255
+
+function restrictProtocols(args: readonly string[]): string[] {
+  return args.flatMap((argument) =>
+    argument === '-i' ? [...PROTOCOL_ARGUMENTS, argument] : argument,
+  )
+}
 
 /** An `Encoder` over this computer's FFmpeg. */
 export function createHostEncoder(dataDirectory: string): Encoder {
@@ -21,16 +29,20 @@ export function createHostEncoder(dataDirectory: string): Encoder {
     resolvePath: async (uri) => resolveHostPath(dataDirectory, uri),
 
     async probe(uri, args) {
-      const child = spawn(FFPROBE_PATH, [...args, '-i', resolveHostPath(dataDirectory, uri)], {
-        stdio: ['ignore', 'pipe', 'ignore'],
-      })
+      const child = spawn(
+        FFPROBE_PATH,
+        restrictProtocols([...args, '-i', resolveHostPath(dataDirectory, uri)]),
+        {
+          stdio: ['ignore', 'pipe', 'ignore'],
+        },
+      )
       const [output] = await Promise.all([text(child.stdout), once(child, 'close')])
       return { isSuccessful: child.exitCode === 0, output }
     },
 
     async run(args, onProgress = () => {}, onLogLine) {
       if (runningProcess) throw new Error('Encoder.run was called while a command was running.')
-      const child = spawn(FFMPEG_PATH, [...PROGRESS_ARGUMENTS, ...args], {
+      const child = spawn(FFMPEG_PATH, [...PROGRESS_ARGUMENTS, ...restrictProtocols(args)], {
         env: { ...process.env, FONTCONFIG_FILE: prepareFontconfig(dataDirectory) },
         stdio: ['ignore', 'pipe', 'pipe'],
       })

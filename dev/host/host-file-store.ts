@@ -52,7 +52,11 @@ export function createHostFileStore(dataDirectory: string): FileStore {
     },
     async copyToDirectory(sourceUri, directoryUri, name) {
       const destinationPath = path.join(resolvePath(directoryUri), name)
-      await fs.copyFile(resolvePath(sourceUri), destinationPath, fs.constants.COPYFILE_EXCL)
+      const sourcePath = resolvePath(sourceUri)
+      // Within one volume, a link costs what the phone's default, a move to app documents, costs.
+      await fs
+        .link(sourcePath, destinationPath)
+        .catch(() => fs.copyFile(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL))
       return pathToFileURL(destinationPath).href
     },
     async rename(uri, name) {

@@ -1,11 +1,11 @@
 import { UserFacingError } from '../errors'
-import type { MediaInput } from '../media'
+import { selectAudioTrack, type MediaInput } from '../media'
 import type { Job } from './job'
 import type { JobContext } from './job-context'
-import { deleteUnneededJobFiles, getJobUris, getStagedOutputUri } from './job-files'
+import { deleteUnneededJobFiles, getJobUris } from './job-files'
 import type { SubtitleRequest } from './job-request'
 import { isJobRetryable } from './job-status'
-import { writeJobSubtitle } from './job-subtitle'
+import { rebuildJobSubtitle, writeJobSubtitle } from './job-subtitle'
 
 /** Replaces a failed or cancelled job with the result of `edit`. */
 async function editJob(
@@ -23,11 +23,15 @@ async function editJob(
   getEditableJob()
   await withJobLock(jobId, async () => {
     const job = await edit(getEditableJob())
-    await services.fileStore.delete(getStagedOutputUri(job))
     await repository.saveJob(job)
     jobStore.putJobs([job])
     await deleteUnneededJobFiles(services.fileStore, job)
   })
+}
+
+function isSameVideo(first: MediaInput, second: MediaInput): boolean {
+  const keys = ['sizeBytes', 'durationMs', 'width', 'height'] as const
+  return keys.every((key) => first[key] === second[key])
 }
 
 export async function replaceInput(
@@ -38,11 +42,20 @@ export async function replaceInput(
 ): Promise<void> {
   const previousInputs = context.jobStore.findJob(jobId)?.inputs ?? []
   await editJob(context, jobId, async (job) => {
-    const inputs = job.inputs.map((input) =>
-      input.id === inputId ? { ...replacement, order: input.order } : input,
-    )
-    const missingInputId = job.missingInputId === inputId ? null : job.missingInputId
-    return { ...job, inputs, missingInputId }
+    const previous = job.inputs.find(({ id }) => id === inputId)
+    if (!previous) throw new Error(`Job ${jobId} has no input with id "${inputId}".`)
+    const isSame = isSameVideo(previous, replacement)
+    // The same video, found in a new location, keeps the audio track that the user chose.
+    const input = isSame ? selectAudioTrack(replacement, previous.audioStreamIndex) : replacement
+    const editedJob = {
+      ...job,
+      inputs: job.inputs.map((old) => (old === previous ? { ...input, order: old.order } : old)),
+      missingInputId: job.missingInputId === inputId ? null : job.missingInputId,
+    }
+    if (isSame || !job.subtitle) return editedJob
+    const fonts = context.getImportedFonts()
+    const subtitle = await rebuildJobSubtitle(context.services, editedJob, job.subtitle, fonts)
+    return { ...editedJob, subtitle, progress: 0 }
   })
   await context.fileCleaner.releaseInputs(previousInputs)
 }
@@ -55,6 +68,6 @@ export function replaceSubtitle(
   return editJob(context, jobId, async (job) => {
     const subtitle = await writeJobSubtitle(context.services, job, request)
     await context.services.fileStore.delete(getJobUris(jobId).workDirectoryUri)
-    return { ...job, subtitle, style: request.style }
+    return { ...job, subtitle, style: request.style, progress: 0 }
   })
 }

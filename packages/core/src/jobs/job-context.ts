@@ -1,3 +1,4 @@
+import type { Font } from '../fonts'
 import type { FileCleaner } from './file-cleaner'
 import type { JobLock } from './job-lock'
 import type { JobRepository } from './job-repository'
@@ -10,6 +11,7 @@ export interface JobContext {
   repository: JobRepository
   jobStore: JobStore
   fileCleaner: FileCleaner
+  getImportedFonts(): readonly Font[]
   /** Every change to a job holds its lock. A run holds it from start to end. */
   withJobLock: JobLock
 }

@@ -9,16 +9,11 @@ export function getJobUris(jobId: string) {
     directoryUri,
     logUri: `${directoryUri}/log.txt`,
     posterUri: `${directoryUri}/poster.jpg`,
-    /** Segments, audio and the output until it is verified. */
+    /** Segments, and then the verified output until it is published. */
     workDirectoryUri: `${directoryUri}/work`,
     /** Where the output is about to appear. See `publish-output.ts`. */
     publicationUri: `${directoryUri}/publication.json`,
   }
-}
-
-/** The verified output, until it is in the output directory. */
-export function getStagedOutputUri(job: Job): string {
-  return `${getJobUris(job.id).directoryUri}/output.${job.settings.container}`
 }
 
 export function getTrackDirectoryUri(jobId: string, subtitleId: string): string {
@@ -31,7 +26,7 @@ function listNeededUris(job: Job): (string | null | undefined)[] {
   if (job.status === 'succeeded') return historyUris
   const retryUris = [...historyUris, job.subtitle && getTrackDirectoryUri(job.id, job.subtitle.id)]
   if (job.status === 'cancelled') return retryUris
-  return [...retryUris, workDirectoryUri, getStagedOutputUri(job)]
+  return [...retryUris, workDirectoryUri]
 }
 
 /** Deletes what a job that is not running no longer needs from its directory. */

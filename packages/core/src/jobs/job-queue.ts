@@ -20,7 +20,8 @@ import { markCancelled, markQueued } from './job-transitions'
 import { loadRecentJobs } from './load-jobs'
 import type { PipelineOptions } from './run-job'
 
-export type JobQueueOptions = FileUsers & Partial<PipelineOptions>
+export type JobQueueOptions = FileUsers &
+  Partial<PipelineOptions & Pick<JobContext, 'getImportedFonts'>>
 
 export function createJobQueue(services: JobServices, options: JobQueueOptions): JobQueue {
   const jobStore = createJobStore()
@@ -35,7 +36,8 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
     ],
     getRetainedUris: options.getRetainedUris,
   })
-  const context: JobContext = { services, repository, jobStore, fileCleaner, withJobLock }
+  const { getImportedFonts = () => [] } = options
+  const context = { services, repository, jobStore, fileCleaner, getImportedFonts, withJobLock }
   const listeners = new Set<(event: JobQueueEvent) => void>()
   const scheduler = createJobScheduler(context, { encodeVideo, ...options }, (event) =>
     listeners.forEach((listener) => listener(event)),

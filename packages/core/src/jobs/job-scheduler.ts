@@ -1,20 +1,14 @@
 import { INTERRUPTED_MESSAGE, JobError } from '../encoding'
 import { createBackgroundSession } from './background-session'
-import { storeFinishedJob } from './finish-job'
+import { detachOlderOutputs, storeFinishedJob } from './finish-job'
 import type { Job } from './job'
 import type { JobContext } from './job-context'
 import { createJobLog, type JobLog } from './job-log'
 import type { JobQueueEvent } from './job-queue-types'
-import {
-  markCancelled,
-  markFailed,
-  markOutputDeleted,
-  markRunning,
-  markSucceeded,
-} from './job-transitions'
+import { markCancelled, markFailed, markRunning, markSucceeded } from './job-transitions'
 import { createProgressTracker, type ProgressTracker } from './progress-tracker'
 import { runJob, type PipelineOptions } from './run-job'
-import { diagnoseFullDisk } from './storage-space'
+import { findStorageShortage } from './storage-space'
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong while making this video.'
 
@@ -52,6 +46,12 @@ export function createJobScheduler(
         jobStore.store.setState({ runProgress })
         backgroundSession.update({ title: job.name, progress: runProgress.progress })
       },
+      onCheckpoint(figures) {
+        const runningJob = jobStore.findJob(job.id)
+        if (abortController.signal.aborted || !runningJob) return
+        // Only the "continues from" figure after a crash depends on this write.
+        repository.saveJob({ ...runningJob, ...figures }).catch(() => {})
+      },
     })
     const log = createJobLog(fileStore, job.id)
     return { jobId: job.id, abortController, abortCause: null, log, progressTracker }
@@ -66,7 +66,7 @@ export function createJobScheduler(
     if (run.abortCause === 'system') return new JobError('engine', INTERRUPTED_MESSAGE)
     if (error instanceof JobError) return error
     run.log.append(String(error))
-    const storageError = await diagnoseFullDisk(fileStore, job, error, null).catch(() => null)
+    const storageError = await findStorageShortage(fileStore, job).catch(() => null)
     return storageError ?? new JobError('engine', UNEXPECTED_ERROR_MESSAGE)
   }
 
@@ -74,10 +74,7 @@ export function createJobScheduler(
   async function executeRun(job: Job, run: ActiveRun): Promise<Job> {
     const { log, progressTracker } = run
     const { signal } = run.abortController
-    const addFigures = (): Job => {
-      const { progress, speed } = progressTracker.getProgress()
-      return { ...job, progress, speed }
-    }
+    const addFigures = (): Job => ({ ...job, ...progressTracker.getCheckpoint() })
     try {
       await repository.saveJob(job)
       const output = await runJob(services, {
@@ -89,20 +86,9 @@ export function createJobScheduler(
       })
       return markSucceeded(addFigures(), output, getCurrentDate())
     } catch (error) {
-      if (run.abortCause === 'user') return markCancelled(addFigures(), getCurrentDate())
+      if (run.abortCause === 'user') return markCancelled(job, getCurrentDate())
       return markFailed(addFigures(), await explainFailure(job, run, error), getCurrentDate())
     }
-  }
-
-  /** An older job whose output the user removed must not play or delete a new file of that name. */
-  async function detachOlderOutputs({ id, outputUri }: Job) {
-    if (!outputUri) return
-    const olderJobs = jobStore
-      .getJobs()
-      .filter((job) => job.id !== id && job.outputUri === outputUri)
-    const detachedJobs = olderJobs.map(markOutputDeleted)
-    if (detachedJobs.length > 0) jobStore.putJobs(detachedJobs)
-    await Promise.allSettled(detachedJobs.map(repository.saveJob))
   }
 
   async function processJob(run: ActiveRun) {
@@ -116,7 +102,7 @@ export function createJobScheduler(
     run.abortController.abort()
     await run.log.save()
     await storeFinishedJob(context, job)
-    await detachOlderOutputs(job)
+    await detachOlderOutputs(context, job)
     jobStore.putJobs([job], { runProgress: null })
     if (job.status !== 'cancelled') emitEvent({ type: 'finished', job })
     await fileCleaner.releaseInputs(job.inputs)

@@ -1,8 +1,9 @@
+import { describeOutput } from '../encoding'
 import { UserFacingError } from '../errors'
+import type { Font } from '../fonts'
 import type { MediaInput } from '../media'
 import { prepareSubtitleTrack } from '../subtitle-rendering'
-import { serializeSubtitle, type Cue } from '../subtitles'
-import { describeOutput } from '../encoding'
+import { loadSubtitle, serializeSubtitle, type Cue } from '../subtitles'
 import type { Job, SubtitleFile } from './job'
 import { getJobUris, getTrackDirectoryUri } from './job-files'
 import type { SubtitleRequest } from './job-request'
@@ -55,4 +56,16 @@ export async function writeJobSubtitle(
   const posterTimeMs = choosePosterTimeMs(cues, offsetMs, video)
   const file = { id, uri, name, format, encoding, cueCount, valid }
   return { ...file, problems: [], offsetMs, track, posterTimeMs }
+}
+
+/** Builds the track again from the job's copy: its layout and attached fonts come from the video. */
+export async function rebuildJobSubtitle(
+  services: JobServices,
+  job: Job,
+  { uri, name, encoding, offsetMs }: SubtitleFile,
+  importedFonts: readonly Font[],
+): Promise<SubtitleFile> {
+  const document = await loadSubtitle(services, { uri, name, sizeBytes: 0 }, { encoding: 'utf-8' })
+  const request = { document, style: job.style, offsetMs, importedFonts }
+  return { ...(await writeJobSubtitle(services, job, request)), encoding }
 }

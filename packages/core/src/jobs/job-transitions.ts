@@ -9,9 +9,6 @@ export interface JobOutput {
   posterUri: string | null
 }
 
-/** The figures of a run when it ended. */
-export type RunFigures = Pick<Job, 'progress' | 'speed'>
-
 /** The fields that a run sets, before any run. */
 export const INITIAL_RUN_FIELDS = {
   isOutputRedirected: false,
@@ -47,6 +44,8 @@ function changeStatus(job: Job, status: JobStatus, fields: Partial<Job>): Job {
 export function markQueued(job: Job, date: Date): Job {
   return changeStatus(job, 'queued', {
     ...INITIAL_RUN_FIELDS,
+    progress: job.progress,
+    speed: job.speed,
     subtitle: job.subtitle && { ...job.subtitle, problems: [] },
     queuedAt: date.toISOString(),
   })
@@ -73,7 +72,11 @@ export function markFailed(job: Job, error: JobError, date: Date): Job {
 }
 
 export function markCancelled(job: Job, date: Date): Job {
-  return changeStatus(job, 'cancelled', { finishedAt: date.toISOString() })
+  return changeStatus(job, 'cancelled', {
+    progress: 0,
+    speed: null,
+    finishedAt: date.toISOString(),
+  })
 }
 
 export function markOutputDeleted(job: Job): Job {

@@ -47,7 +47,7 @@ export const jobSchema = z.object({
   outputBytes: z.int().nullable(),
   /** A frame of a burn's output, with a cue on it. Where it is null, show the input's thumbnail. */
   posterUri: z.string().nullable(),
-  /** As of the last status change. A running job's current value is in `RunProgress`. */
+  /** The share that is finished and that Retry keeps. A run's current value is in `RunProgress`. */
   progress: z.number().min(0).max(1),
   speed: z.number().nullable(),
   errorKind: z.enum(ERROR_KINDS).nullable(),

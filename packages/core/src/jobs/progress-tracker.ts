@@ -1,4 +1,5 @@
 import type { EncodeProgress } from '../encoding'
+import { getTotalDurationMs } from '../media'
 import type { Job } from './job'
 import type { RunProgress } from './job-queue-types'
 
@@ -11,6 +12,8 @@ interface ProgressTrackerOptions {
   job: Job
   getCurrentDate(): Date
   onProgress(progress: RunProgress): void
+  /** Called when what a later run could resume from changes: about once a segment. */
+  onCheckpoint(figures: Pick<Job, 'progress' | 'speed'>): void
 }
 
 export type ProgressTracker = ReturnType<typeof createProgressTracker>
@@ -24,14 +27,14 @@ function calculateFigures(
   const runProgress = totalMs > resumedMs ? runProcessedMs / (totalMs - resumedMs) : 0
   const hasEstimate = runProgress > MIN_PROGRESS_FOR_ESTIMATE
   return {
-    progress: totalMs > 0 ? processedMs / totalMs : 0,
+    progress: processedMs / totalMs,
     processedMs,
     totalMs,
     elapsedMs,
     remainingMs: hasEstimate ? Math.round(((1 - runProgress) * elapsedMs) / runProgress) : null,
     speed: runProcessedMs > 0 && elapsedMs > 0 ? runProcessedMs / elapsedMs : null,
     projectedSizeBytes,
-    resumedProgress: totalMs > 0 ? resumedMs / totalMs : 0,
+    resumedProgress: resumedMs / totalMs,
   }
 }
 
@@ -39,9 +42,22 @@ function calculateFigures(
  * Turns the pipeline's reports into `RunProgress`. It throttles by comparing times, because timers
  * stop while the app is in the background.
  */
-export function createProgressTracker({ job, getCurrentDate, onProgress }: ProgressTrackerOptions) {
-  const totalMs = job.inputs.reduce((total, { durationMs }) => total + durationMs, 0)
-  let report: EncodeProgress = { processedMs: 0, totalMs, resumedMs: 0, projectedSizeBytes: null }
+export function createProgressTracker({
+  job,
+  getCurrentDate,
+  onProgress,
+  onCheckpoint,
+}: ProgressTrackerOptions) {
+  const totalMs = getTotalDurationMs(job.inputs)
+  // Until the pipeline has checked them, the segments of an earlier run are taken to be usable.
+  const resumedMs = Math.round(job.progress * totalMs)
+  let report: EncodeProgress = {
+    processedMs: resumedMs,
+    totalMs,
+    resumedMs,
+    retainedMs: resumedMs,
+    projectedSizeBytes: null,
+  }
   let stage: RunProgress['stage'] = 'preparing'
   let elapsedMs = 0
   let publishedElapsedMs = 0
@@ -69,17 +85,20 @@ export function createProgressTracker({ job, getCurrentDate, onProgress }: Progr
     onProgress(getProgress())
   }
 
+  function getCheckpoint() {
+    return { progress: report.retainedMs / report.totalMs, speed: getProgress().speed ?? job.speed }
+  }
+
   return {
     getProgress,
+    getCheckpoint,
     reportEncoding(nextReport: EncodeProgress) {
+      const isCheckpoint = nextReport.retainedMs !== report.retainedMs
       report = nextReport
       update('encoding')
+      if (isCheckpoint) onCheckpoint(getCheckpoint())
     },
-    reportSaving() {
-      report = { ...report, processedMs: report.totalMs }
-      if (stage === 'preparing') report.resumedMs = report.totalMs
-      update('saving')
-    },
+    reportSaving: () => update('saving'),
     /** Keeps the coming suspension out of the elapsed time, and so out of the time left. */
     expectSuspension() {
       isSuspensionExpected = true

@@ -3,7 +3,7 @@ import { DOCUMENTS_DIRECTORY_URI } from '../files'
 import type { FileStore } from '../services'
 import { parseRecord, serializeRecord } from '../storage'
 import type { Job } from './job'
-import { getJobUris, getStagedOutputUri } from './job-files'
+import { getJobUris } from './job-files'
 import type { JobOutput } from './job-transitions'
 import { findAvailableFileName } from './output-name'
 
@@ -23,7 +23,12 @@ const PUBLICATION_FORMAT = {
  */
 type Publication = z.infer<typeof PUBLICATION_FORMAT.schema>
 
-type StagedOutput = Pick<Publication, 'sizeBytes' | 'posterUri'>
+/** The verified output, in the job's work directory. */
+interface StagedOutput {
+  uri: string
+  sizeBytes: number
+  posterUri: string | null
+}
 
 /** The leading dot hides the file from galleries and file browsers. */
 function getPartialFileName(job: Job): string {
@@ -56,14 +61,14 @@ function describePublication(job: Job, publication: Publication, outputUri: stri
 async function beginPublication(
   fileStore: FileStore,
   job: Job,
-  stagedOutput: StagedOutput,
+  { sizeBytes, posterUri }: StagedOutput,
   directoryUri: string,
 ): Promise<Publication> {
   const entries = await fileStore.listDirectory(directoryUri)
   if (!entries) throw new Error(`Cannot list the output directory "${directoryUri}".`)
   const existingFileNames = entries.map(({ name }) => name)
   const fileName = findAvailableFileName(job.name, job.settings.container, existingFileNames)
-  const publication = { ...stagedOutput, directoryUri, fileName }
+  const publication = { directoryUri, fileName, sizeBytes, posterUri }
   const text = serializeRecord(publication, PUBLICATION_FORMAT.version)
   await fileStore.write(getJobUris(job.id).publicationUri, text)
   return publication
@@ -73,7 +78,7 @@ async function moveToDocuments(fileStore: FileStore, job: Job, stagedOutput: Sta
   await fileStore.createDirectory(DOCUMENTS_DIRECTORY_URI)
   const publication = await beginPublication(fileStore, job, stagedOutput, DOCUMENTS_DIRECTORY_URI)
   const outputUri = `${DOCUMENTS_DIRECTORY_URI}/${publication.fileName}`
-  await fileStore.move(getStagedOutputUri(job), outputUri)
+  await fileStore.move(stagedOutput.uri, outputUri)
   return describePublication(job, publication, outputUri)
 }
 
@@ -85,7 +90,7 @@ async function copyToDirectory(
 ) {
   await deletePartialCopies(fileStore, job)
   const partialUri = await fileStore.copyToDirectory(
-    getStagedOutputUri(job),
+    stagedOutput.uri,
     directoryUri,
     getPartialFileName(job),
   )

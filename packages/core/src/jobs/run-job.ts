@@ -1,14 +1,15 @@
 import { extractFrame, JobError, MISSING_INPUT_MESSAGE, type encodeVideo } from '../encoding'
 import { probeVideo } from '../media'
+import type { PickedFile } from '../services'
 import { findSubtitleFailure } from '../subtitle-rendering'
 import type { Job } from './job'
-import { getJobUris, getStagedOutputUri } from './job-files'
+import { getJobUris } from './job-files'
 import type { JobLog } from './job-log'
 import type { JobServices } from './job-services'
 import type { JobOutput } from './job-transitions'
 import type { ProgressTracker } from './progress-tracker'
 import { publishOutput } from './publish-output'
-import { checkFreeSpace, diagnoseFullDisk } from './storage-space'
+import { findStorageShortage } from './storage-space'
 
 const POSTER_SHORT_SIDE = 720
 
@@ -40,37 +41,29 @@ async function checkSubtitleLog(services: JobServices, { subtitle }: Job, logLin
   throw new JobError('subtitle', message, { subtitleProblem })
 }
 
-/** Encodes the job, moves the verified output out of the work directory, and returns its size. */
-async function stageOutput(services: JobServices, run: Run): Promise<number> {
+function encodeJob(services: JobServices, run: Run) {
   const { job, signal, log, progressTracker, segmentDurationSeconds } = run
   const request = { ...job, subtitleTrack: job.subtitle?.track ?? null }
-  const { outputUri, sizeBytes } = await run
-    .encodeVideo(services, request, {
-      workDirectoryUri: getJobUris(job.id).workDirectoryUri,
-      signal,
-      segmentDurationSeconds,
-      onProgress: progressTracker.reportEncoding,
-      onLogLine: log.append,
-      async inspectLog(logLines) {
-        await log.save()
-        await checkSubtitleLog(services, job, [...logLines])
-      },
-    })
-    .catch(async (error: unknown) => {
-      const { projectedSizeBytes } = progressTracker.getProgress()
-      throw (await diagnoseFullDisk(services.fileStore, job, error, projectedSizeBytes)) ?? error
-    })
-  await services.fileStore.move(outputUri, getStagedOutputUri(job))
-  return sizeBytes
+  return run.encodeVideo(services, request, {
+    workDirectoryUri: getJobUris(job.id).workDirectoryUri,
+    signal,
+    segmentDurationSeconds,
+    onProgress: progressTracker.reportEncoding,
+    onLogLine: log.append,
+    async inspectLog(logLines) {
+      // Saved after each segment, so that a killed process leaves a log.
+      await log.save()
+      await checkSubtitleLog(services, job, logLines)
+    },
+  })
 }
 
 /** Returns null where there is no poster. A merge needs none: it starts with its first clip. */
-async function createPoster(services: JobServices, { job, log }: Run, sizeBytes: number) {
+async function createPoster(services: JobServices, { job, log }: Run, output: PickedFile) {
   if (!job.subtitle) return null
   const { posterUri } = getJobUris(job.id)
   try {
-    const file = { uri: getStagedOutputUri(job), name: job.name, sizeBytes }
-    await extractFrame(services, await probeVideo(services, file), {
+    await extractFrame(services, await probeVideo(services, output), {
       timeMs: job.subtitle.posterTimeMs,
       outputUri: posterUri,
       maxShortSide: POSTER_SHORT_SIDE,
@@ -82,24 +75,22 @@ async function createPoster(services: JobServices, { job, log }: Run, sizeBytes:
   }
 }
 
-/** Takes a running job from its inputs to a published output. */
+/**
+ * Takes a running job from its inputs to a published output. The pipeline deletes its segments and
+ * keeps the verified output, which a later run reuses if this one is stopped while it saves.
+ */
 export async function runJob(services: JobServices, run: Run): Promise<JobOutput> {
   const { fileStore } = services
   const { job, signal, log, progressTracker } = run
+  await checkInputsExist(services, job)
+  const storageError = await findStorageShortage(fileStore, job)
+  if (storageError) throw storageError
 
-  // A run that was interrupted while it saved has left its verified output.
-  let sizeBytes = (await fileStore.getInfo(getStagedOutputUri(job)))?.sizeBytes
-  if (sizeBytes === undefined) {
-    await checkInputsExist(services, job)
-    await checkFreeSpace(fileStore, job)
-    sizeBytes = await stageOutput(services, run)
-  }
-
+  const { outputUri: uri, sizeBytes } = await encodeJob(services, run)
   progressTracker.reportSaving()
-  // Frees the segments' space for the copy.
-  await fileStore.delete(getJobUris(job.id).workDirectoryUri)
-  const posterUri = await createPoster(services, run, sizeBytes)
+  const posterUri = await createPoster(services, run, { uri, name: job.name, sizeBytes })
   await log.save()
   if (signal.aborted) throw new Error('The run was aborted before its output was published.')
-  return publishOutput(fileStore, job, { sizeBytes, posterUri }, { signal, onLogLine: log.append })
+  const stagedOutput = { uri, sizeBytes, posterUri }
+  return publishOutput(fileStore, job, stagedOutput, { signal, onLogLine: log.append })
 }

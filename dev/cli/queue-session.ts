@@ -1,0 +1,70 @@
+import fs from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { createJobQueue, type JobQueue } from '@subweld/core/jobs'
+import type { BackgroundExecution } from '@subweld/core/services'
+import { resolveHostPath } from '../host/host-paths'
+import { createHostServices, type HostServices } from '../host/host-services'
+import { printJob, printProgress } from './job-report'
+import type { QueueOptions } from './options'
+
+const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
+
+/** Treats a termination signal as the OS ending the background task, so that `retry` can resume. */
+function createSignalBackgroundExecution(): BackgroundExecution {
+  let stopJob = () => {}
+  const handleSignal = () => stopJob()
+  return {
+    async start() {
+      TERMINATION_SIGNALS.forEach((signal) => process.on(signal, handleSignal))
+      return { canContinueInBackground: true }
+    },
+    update: () => {},
+    // The handlers stay: npm forwards a Ctrl-C that this process has already received.
+    stop: async () => {},
+    addExpirationListener(listener) {
+      stopJob = () => listener('stopped')
+      return () => (stopJob = () => {})
+    },
+  }
+}
+
+/**
+ * Opens the queue in the data directory, runs the job whose id `selectJob` returns, and prints it.
+ * A temporary data directory is removed afterwards, unless the output ended up in it.
+ */
+export async function runQueueSession(
+  options: QueueOptions,
+  selectJob: (services: HostServices, queue: JobQueue) => Promise<string>,
+): Promise<void> {
+  const dataDirectory = path.resolve(
+    options.dataDirectory ?? fs.mkdtempSync(path.join(os.tmpdir(), 'subweld-cli-')),
+  )
+  const services = {
+    ...createHostServices(dataDirectory),
+    backgroundExecution: createSignalBackgroundExecution(),
+  }
+  const queue = createJobQueue(services, {
+    getDraftInputs: () => [],
+    getRetainedUris: () => [],
+    segmentDurationSeconds: options.segmentDuration,
+  })
+  queue.store.subscribe(({ runProgress }, previousState) => {
+    if (runProgress !== previousState.runProgress) printProgress(runProgress)
+  })
+
+  let keepsDataDirectory = options.dataDirectory !== undefined
+  try {
+    await queue.initialize()
+    const jobId = await selectJob(services, queue)
+    await queue.waitUntilIdle()
+    const job = queue.store.getState().jobs.find(({ id }) => id === jobId)
+    if (!job) throw new Error(`Job ${jobId} is not in "${dataDirectory}".`)
+    keepsDataDirectory ||= job.isOutputRedirected
+    if (job.outputUri) console.error(`saved ${resolveHostPath(dataDirectory, job.outputUri)}`)
+    printJob(job, await queue.readLog(jobId))
+  } finally {
+    await queue.waitUntilIdle()
+    if (!keepsDataDirectory) fs.rmSync(dataDirectory, { recursive: true, force: true })
+  }
+}

@@ -2,7 +2,7 @@ import type { FrameSize } from '../media'
 import type { Cue, SubtitleDocument } from '../subtitles'
 import { EVENT_FORMAT_LINE, formatTime, STYLE_FORMAT_LINE } from './ass-syntax'
 import { insertBreakPoints } from './break-points'
-import { assignFonts, type FontRunResult } from './font-runs'
+import { assignFonts, type CueLayout } from './font-runs'
 import type { FontSet } from './font-set'
 import { createAssHeader, createSrtHeader, type ScriptStyle } from './script-header'
 import { convertSrtText } from './srt-markup'
@@ -28,14 +28,13 @@ interface AssBuilderOptions {
   fonts: FontSet
 }
 
-export interface CueLayout extends FontRunResult {
-  style: ScriptStyle
-}
-
 interface AssBuilder {
   styles: readonly ScriptStyle[]
   firstStyleLineNumber: number
   firstDialogueLineNumber: number
+  getCueStyle(cue: Cue): ScriptStyle
+  /** A test that is much faster than `layOutCue`: the cue names no font and lacks no character. */
+  isPlainCue(cue: Cue): boolean
   layOutCue(cue: Cue): CueLayout
   formatDialogue(cue: Cue, layout: CueLayout, offsetMs: number): string
   formatScript(dialogueLines: readonly string[]): string
@@ -48,6 +47,10 @@ function isJapaneseDocument({ cues }: SubtitleContent): boolean {
     .filter((cue) => IDEOGRAPH_PATTERN.test(cue.text))
   const kanaCueCount = sample.filter((cue) => KANA_PATTERN.test(cue.text)).length
   return kanaCueCount > sample.length * JAPANESE_CUE_FRACTION
+}
+
+function getEventText(cue: Cue): string {
+  return cue.assFields ? cue.text : convertSrtText(cue.text)
 }
 
 function formatEventFields(fields: Cue['assFields'], style: ScriptStyle): string {
@@ -71,10 +74,25 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
   ]
   const fontsSection =
     embeddedFontLines.length > 0 ? `\n[Fonts]\n${embeddedFontLines.join('\n')}\n` : ''
+  let hasDrawableCue: boolean | undefined
 
   function getCueStyle({ assFields }: Cue): ScriptStyle {
     const namedStyle = assFields && stylesByName.get(assFields.style ?? '')
     return namedStyle ?? stylesByName.get('Default') ?? styles[0]!
+  }
+
+  function layOutText(cue: Cue): CueLayout {
+    const cueStyle = getCueStyle(cue)
+    const eventText = getEventText(cue)
+    const canInsertTags = !TYPESET_TAG_PATTERN.test(eventText) && !fonts.hasUnreadableFont
+    const canWrap = canInsertTags && !POSITION_TAG_PATTERN.test(eventText)
+    return assignFonts(canWrap ? insertBreakPoints(eventText, cueStyle.lineEms) : eventText, {
+      fonts,
+      style: cueStyle,
+      stylesByName,
+      isJapanese: isJapanese || KANA_PATTERN.test(eventText),
+      canInsertTags,
+    })
   }
 
   return {
@@ -82,21 +100,21 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
     firstStyleLineNumber: leadingLines.length + 1,
     firstDialogueLineNumber: headerLines.length + 1,
 
+    getCueStyle,
+
+    isPlainCue(cue) {
+      const text = getEventText(cue)
+      if (TYPESET_TAG_PATTERN.test(text)) return false
+      return fonts.isFullyCovered(text, getCueStyle(cue).face) || fonts.hasFallbackForAll(text)
+    },
+
     layOutCue(cue) {
-      const cueStyle = getCueStyle(cue)
-      const sourceText = cue.assFields ? cue.text : convertSrtText(cue.text)
-      const canInsertTags = !TYPESET_TAG_PATTERN.test(sourceText)
-      const canWrap = canInsertTags && !POSITION_TAG_PATTERN.test(sourceText)
-      const text = canWrap ? insertBreakPoints(sourceText, cueStyle.lineEms) : sourceText
-      const result = assignFonts(text, {
-        fonts,
-        style: cueStyle,
-        stylesByName,
-        isJapanese: isJapanese || KANA_PATTERN.test(text),
-        canInsertTags,
-      })
+      const layout = layOutText(cue)
+      if (layout.missingCharacters.length === 0) return layout
+      hasDrawableCue ??= document.cues.some((otherCue) => layOutText(otherCue).hasVisibleText)
+      if (hasDrawableCue && !layout.isUnreadable) return layout
       // An unreadable cue keeps its characters, so that libass reports them and the job fails.
-      return { ...result, text: result.isUnreadable ? text : result.text, style: cueStyle }
+      return { ...layout, isUnreadable: true, text: getEventText(cue) }
     },
 
     formatDialogue(cue, layout, offsetMs) {

@@ -7,6 +7,7 @@ export interface CharacterClass {
   isInvisible: boolean
   isSpace: boolean
   isRightToLeft: boolean
+  isGreek: boolean
   /** Chinese, Japanese or Korean: one em wide, and a line may break beside it. */
   isWide: boolean
   canStartLine: boolean
@@ -17,9 +18,12 @@ export interface CharacterClass {
 
 const LETTER_PATTERN = /[\p{L}\p{N}]/u
 const MARK_PATTERN = /\p{M}/u
-const INVISIBLE_PATTERN = /[\0-\x1F\p{Default_Ignorable_Code_Point}]/u // eslint-disable-line no-control-regex
+/** Controls, and the default-ignorable characters other than those that libass treats as letters. */
+const INVISIBLE_PATTERN =
+  /(?![\x7F-\x9F\u115F\u1160\u3164\uFFA0\u{1BCA0}-\u{1BCA3}]|\u180F)[\p{Cc}\p{Default_Ignorable_Code_Point}]/u
 const SPACE_PATTERN = /\s/
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/
+const GREEK_PATTERN = /[\u0391-\u03C9]/
 const WIDE_PATTERN = /[\u2E80-\uD7A3\uF900-\uFAFF\uFE30-\uFE4F\uFF01-\uFF60\u{20000}-\u{3FFFF}]/u
 const OPENING_PUNCTUATION_PATTERN = /[\p{Ps}\p{Pi}]/u
 /** Punctuation, length and repeat marks, small kana, and the Thai vowels that follow a consonant. */
@@ -40,6 +44,7 @@ function createCharacterClass(character: string): CharacterClass {
     isInvisible,
     isSpace: SPACE_PATTERN.test(character),
     isRightToLeft: RIGHT_TO_LEFT_PATTERN.test(character),
+    isGreek: GREEK_PATTERN.test(character),
     isWide: WIDE_PATTERN.test(character),
     canStartLine: isOpening || !(isMark || isInvisible || NON_STARTER_PATTERN.test(character)),
     canEndLine: !isOpening && !isLeadingVowel,

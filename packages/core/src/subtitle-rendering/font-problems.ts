@@ -1,9 +1,10 @@
 import { DEFAULT_FONT_FAMILY } from '../fonts'
 import type { MediaInput } from '../media'
-import type { Cue, SubtitleProblem } from '../subtitles'
+import type { Cue, SubtitleDocument, SubtitleProblem } from '../subtitles'
 import { createScheduler } from '../subtitles/scheduler'
-import { createAssBuilder, type CueLayout } from './ass-builder'
+import { createAssBuilder } from './ass-builder'
 import { normalizeFontName } from './ass-syntax'
+import type { CueLayout } from './font-runs'
 import { createLineProblem } from './line-problems'
 import type { SubtitleStyle } from './subtitle-style'
 import { loadFontSet, type FontSources, type RenderingServices } from './supplied-fonts'
@@ -11,6 +12,7 @@ import { loadFontSet, type FontSources, type RenderingServices } from './supplie
 const MAX_QUOTED_CHARACTER_COUNT = 3
 
 interface FontCheckOptions extends FontSources {
+  document: SubtitleDocument
   video: MediaInput
   /** Null for ASS, and for the default style. */
   style: SubtitleStyle | null
@@ -32,7 +34,7 @@ function createGlyphProblem(cue: Cue, { missingCharacters, isUnreadable }: CueLa
     code: 'missing_glyph',
     severity: isUnreadable ? 'error' : 'warning',
     explanation: isUnreadable
-      ? 'No font can draw the words of this cue. Import a font for its language.'
+      ? 'No font can draw this cue. Import a font for its language, or change the line.'
       : `No font can draw ${quoted}${otherCount > 0 ? ` and ${otherCount} more` : ''}, so the video won’t show ${pronoun}.`,
   })
 }
@@ -52,8 +54,9 @@ export async function findFontProblems(
   const checkedFontNames = new Set<string>()
 
   function checkFont(name: string, location: Parameters<typeof createLineProblem>[0]): void {
-    if (checkedFontNames.has(normalizeFontName(name))) return
-    checkedFontNames.add(normalizeFontName(name))
+    const key = normalizeFontName(name)
+    if (checkedFontNames.has(key)) return
+    checkedFontNames.add(key)
     if (fonts.hasFont(name)) return
     problems.push(
       createLineProblem(location, [name], {
@@ -65,9 +68,10 @@ export async function findFontProblems(
   }
 
   await createScheduler({ signal }).forEach(document.cues, { endProgress: 1 }, (cue) => {
-    const layout = builder.layOutCue(cue)
-    const { fields, sourceLine } = layout.style
+    const { fields, sourceLine } = builder.getCueStyle(cue)
     if (sourceLine) checkFont(fields.Fontname, { cueIndex: null, sourceLines: [sourceLine] })
+    if (builder.isPlainCue(cue)) return
+    const layout = builder.layOutCue(cue)
     for (const name of layout.fontNames) checkFont(name, getCueLocation(cue))
     if (layout.missingCharacters.length > 0) problems.push(createGlyphProblem(cue, layout))
   })

@@ -7,6 +7,7 @@ import { formatFontSize, type ScriptStyle } from './script-header'
 const FONT_TAG_PATTERN = /\\(fn|r|p(?=\d))([^\\}]*)/g
 const HAS_FONT_TAG_PATTERN = /\\(?:fn|r|p\d)/
 const STYLE_FONT_TAGS = '{\\fn\\fs}'
+const GREEK_ALPHA = 0x3b1
 const MISSING_LETTER_PLACEHOLDER = '\u25A1'
 
 interface FontRunContext {
@@ -18,7 +19,8 @@ interface FontRunContext {
   canInsertTags: boolean
 }
 
-export interface FontRunResult {
+export interface CueLayout {
+  style: ScriptStyle
   text: string
   /** The faces that override tags select and that supply missing characters. */
   extraFaces: readonly FontFace[]
@@ -38,7 +40,7 @@ function continuesRun(character: CharacterClass, isRightToLeftRun: boolean): boo
   return character.isMark || character.isSpace || (isRightToLeftRun && !character.isLetter)
 }
 
-function assignFontsByCharacter(text: string, context: FontRunContext): FontRunResult {
+function assignFontsByCharacter(text: string, context: FontRunContext): CueLayout {
   const { fonts, style } = context
   const extraFaces = new Set<FontFace>()
   const fontNames: string[] = []
@@ -71,7 +73,9 @@ function assignFontsByCharacter(text: string, context: FontRunContext): FontRunR
   function findFace(token: string, character: CharacterClass): FontFace | null {
     const codePoint = token.codePointAt(0)!
     if (continuesRun(character, isRightToLeftRun) && hasGlyph(runFace, codePoint)) return runFace
-    if (hasGlyph(selectedFace, codePoint)) return selectedFace
+    // Many Latin fonts have π and μ as symbols. A Greek word must not mix them with another font.
+    const isStrayGreek = character.isGreek && !hasGlyph(selectedFace, GREEK_ALPHA)
+    if (hasGlyph(selectedFace, codePoint) && !isStrayGreek) return selectedFace
     return fonts.findFallback(token, context.isJapanese)
   }
 
@@ -123,6 +127,7 @@ function assignFontsByCharacter(text: string, context: FontRunContext): FontRunR
   }
 
   return {
+    style,
     text: result,
     extraFaces: [...extraFaces],
     fontNames,
@@ -136,11 +141,12 @@ function assignFontsByCharacter(text: string, context: FontRunContext): FontRunR
  * Selects a font for each character of ASS event text that the style's font lacks. libass's own
  * fallback would draw Japanese in Chinese forms, and Arabic at two thirds of the size.
  */
-export function assignFonts(text: string, context: FontRunContext): FontRunResult {
+export function assignFonts(text: string, context: FontRunContext): CueLayout {
   const isPlain =
     context.fonts.isFullyCovered(text, context.style.face) && !HAS_FONT_TAG_PATTERN.test(text)
   if (!isPlain) return assignFontsByCharacter(text, context)
   return {
+    style: context.style,
     text,
     extraFaces: NONE,
     fontNames: NONE,

@@ -24,6 +24,8 @@ export interface FontSet {
   /** Returns the face that libass selects for `name`: the default font when there is none. */
   getFace(name: string): FontFace
   findFallback(character: string, isJapanese: boolean): FontFace | null
+  /** True when each character of `text` is in some fallback font. */
+  hasFallbackForAll(text: string): boolean
   isFullyCovered(text: string, face: FontFace): boolean
 }
 
@@ -76,6 +78,7 @@ export function createFontSet(importedFonts: readonly Font[], supplied: Supplied
     getFace: (name) => facesByName.get(normalizeFontName(name)) ?? defaultFace,
     findFallback: (character, isJapanese) =>
       isJapanese ? findJapaneseFallback(character) : findFallback(character),
+    hasFallbackForAll: (text) => Array.from(text).every(findFallback),
     isFullyCovered,
   }
 }

@@ -1,1 +1,5 @@
-export { DefaultStyleScreen as default } from '@/features/subtitle-style/DefaultStyleScreen'
+import { DefaultStyleScreen } from '@/features/subtitle-style/DefaultStyleScreen'
+
+export default function DefaultStyleRoute() {
+  return <DefaultStyleScreen />
+}

@@ -1,1 +1,5 @@
-export { FontsScreen as default } from '@/features/fonts/FontsScreen'
+import { FontsScreen } from '@/features/fonts/FontsScreen'
+
+export default function FontsRoute() {
+  return <FontsScreen />
+}

@@ -8,6 +8,7 @@ export const FAKE_BILLING_OUTCOMES = [
   'network_error',
   'awaiting_approval',
   'price_unavailable',
+  'no_answer',
 ] as const
 export type FakeBillingOutcome = (typeof FAKE_BILLING_OUTCOMES)[number]
 
@@ -40,7 +41,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
 
     async getPrice() {
       if (outcome === 'price_unavailable') throw new BillingError('store_unavailable')
-      return '$4.99'
+      return outcome === 'no_answer' ? new Promise(() => {}) : '$4.99'
     },
 
     async buy() {
@@ -55,6 +56,8 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
           throw new BillingError('awaiting_approval')
         case 'price_unavailable':
           throw new BillingError('store_unavailable')
+        case 'no_answer':
+          return new Promise(() => {})
       }
     },
 

@@ -22,7 +22,7 @@ export function PremiumFeatureList({ tone }: { tone: Tone }) {
   return (
     <RowGroup>
       {FEATURES.map((feature) => (
-        <ListRow key={feature.label} icon={Check} iconColor={tone} {...feature} />
+        <ListRow key={feature.label} icon={Check} iconColor={tone} isLabelStrong {...feature} />
       ))}
     </RowGroup>
   )

@@ -14,7 +14,7 @@ export function PremiumHeader({ children }: { children?: ReactNode }) {
         icon={X}
         iconSize={24}
         color="primary"
-        accessibilityLabel="Close Premium"
+        accessibilityLabel="Close"
         onPress={navigateBack}
       />
     </View>

@@ -74,7 +74,10 @@ export const scenarios: Scenario[] = [
             },
           ],
         },
-        { videos: [{ sample: 'lagoon.mp4', name: '夏の海辺で過ごした一日.mp4' }], outputUri: null },
+        {
+          videos: [{ sample: 'lagoon.mp4', name: 'Летний день на побережье.mp4' }],
+          outputUri: null,
+        },
         {
           status: 'failed',
           errorKind: 'storage',

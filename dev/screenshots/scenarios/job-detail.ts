@@ -1,4 +1,4 @@
-import { INTERRUPTED_MESSAGE, MISSING_INPUT_MESSAGE } from '@subweld/core/encoding'
+import { MISSING_INPUT_MESSAGE } from '@subweld/core/encoding'
 import { DOCUMENTS_DIRECTORY_URI } from '@subweld/core/files'
 import type { Scenario } from '../scenario'
 
@@ -10,10 +10,72 @@ const SUBTITLE_FAILURE_LOG = [
   'Conversion failed!',
 ]
 
+function createPause() {
+  let resume = () => {}
+  const promise = new Promise<void>((resolve) => (resume = resolve))
+  return { promise, resume }
+}
+
 export const scenarios: Scenario[] = [
   {
+    name: 'resume',
+    options: { switches: { canContinueInBackground: false } },
+    async run({ open, seedJobs, encoder, waitForText, tap, capture }) {
+      await seedJobs([{ id: 'merge', status: 'queued', videos: ['island.mov', 'dolomites.mp4'] }])
+      encoder.holdAt(10_000)
+      await open('/jobs/merge')
+      await waitForText(/^0:1\d of/)
+      encoder.release({ status: 'interrupted', logLines: [] })
+      encoder.holdAt(10_000)
+      await waitForText('Retry continues from')
+      await capture('failed-interrupted')
+
+      await tap('Retry')
+      await waitForText('Resuming from')
+      await capture('resuming')
+    },
+  },
+  {
+    name: 'cancel',
+    async run({ open, seedJobs, encoder, waitForText, tap, capture }) {
+      await seedJobs([
+        { id: 'slow', status: 'queued', progress: 0.62, speed: 0.1 },
+        { status: 'queued' },
+      ])
+      encoder.holdAt(1000)
+      await open('/jobs/slow')
+      await tap('Cancel')
+      await waitForText('Cancel this job?')
+      await capture('cancel-confirmation')
+    },
+  },
+  {
+    name: 'loading',
+    async run({ open, seedJobs, services, waitForText, tap, capture, page }) {
+      const clips = ['harbour.mp4', 'ferry.mp4']
+      const newerJobs = Array.from({ length: 24 }, () => ({ videos: clips }))
+      await seedJobs([...newerJobs, { id: 'old' }])
+      const { multiGet } = services.storage
+      const historyPause = createPause()
+      services.storage.multiGet = async (keys) => {
+        if (keys.some((key) => key.endsWith('/old'))) await historyPause.promise
+        return multiGet(keys)
+      }
+      await open('/jobs/old')
+      await waitForText('Loading this job…')
+      await capture('loading')
+
+      historyPause.resume()
+      // A request that is never answered keeps the player loading.
+      await page.route(/dolomites_sub\.mp4/, () => {})
+      await tap('Play')
+      await waitForText('Loading the video…')
+      await capture('player-loading')
+    },
+  },
+  {
     name: 'active',
-    async run({ open, seedJobs, encoder, waitForText, tap, capture, page }) {
+    async run({ open, seedJobs, encoder, waitForText, tap, capture }) {
       const clips = Array.from({ length: 20 }, (_, index) => ({
         sample: 'harbour.mp4',
         name: `clip-${index + 1}.mp4`,
@@ -35,12 +97,19 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'done',
-    async run({ open, seedJobs, encoder, waitForText, tap, setSwitches, capture }) {
+    async run({ open, seedJobs, services, waitForText, tap, setSwitches, capture }) {
       await seedJobs([{ id: 'burn', status: 'queued', videos: ['island.mov'] }])
-      encoder.holdAt(1000)
+      const { move } = services.fileStore
+      const savePause = createPause()
+      services.fileStore.move = async (sourceUri, destinationUri) => {
+        if (destinationUri.startsWith(DOCUMENTS_DIRECTORY_URI)) await savePause.promise
+        return move(sourceUri, destinationUri)
+      }
       await open('/jobs/burn')
-      await waitForText(/ of 0:06/)
-      encoder.release()
+      await waitForText('Saving the video…')
+      await capture('saving')
+
+      savePause.resume()
       await waitForText('Subtitles burned in')
       await capture('done')
 
@@ -106,12 +175,6 @@ export const scenarios: Scenario[] = [
           logLines: SUBTITLE_FAILURE_LOG,
         },
         {
-          name: 'paused',
-          status: 'failed',
-          errorKind: 'engine',
-          errorMessage: INTERRUPTED_MESSAGE,
-        },
-        {
           name: 'large',
           status: 'failed',
           errorKind: 'storage',
@@ -143,7 +206,6 @@ export const scenarios: Scenario[] = [
       await capture('engine-log')
 
       for (const [rowName, captureName] of [
-        [/^paused/, 'failed-interrupted'],
         [/^large/, 'failed-storage'],
         [/^damaged/, 'failed-media'],
         [/^abandoned/, 'cancelled'],

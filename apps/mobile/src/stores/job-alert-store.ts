@@ -17,7 +17,7 @@ interface JobAlertState {
 export function createFinishedAlert(job: Job): JobAlert {
   if (job.status === 'succeeded') {
     const result = job.type === 'burn' ? 'Subtitles burned in' : 'Videos joined'
-    const body = `${result}. Tap to play or share it.`
+    const body = `${result}. Tap to open.`
     return { jobId: job.id, tone: 'success', title: `${job.name} is done`, body }
   }
   const body = job.errorMessage ?? 'Tap to see what went wrong.'

@@ -37,7 +37,7 @@ export function ActiveJobDetail({ job }: { job: Job }) {
 
   function requestCancel() {
     const { runProgress } = store.getState()
-    const lostWorkMs = runProgress?.jobId === job.id ? estimateLostWorkMs(runProgress) : 0
+    const lostWorkMs = estimateLostWorkMs(job, runProgress?.jobId === job.id ? runProgress : null)
     if (lostWorkMs > MINUTE_MS) setLostMinuteCount(Math.round(lostWorkMs / MINUTE_MS))
     else void confirmCancel()
   }

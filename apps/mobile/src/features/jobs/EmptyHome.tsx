@@ -9,7 +9,7 @@ import { Landscape } from './Landscape'
 
 export function EmptyHome() {
   return (
-    <>
+    <View style={styles.container}>
       <View style={styles.introduction}>
         <View aria-hidden style={styles.illustration}>
           <View style={[styles.frame, styles.sideFrame, styles.leftFrame]}>
@@ -41,12 +41,13 @@ export function EmptyHome() {
           onPress={() => router.navigate('/merge')}
         />
       </View>
-    </>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 3, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  container: { flexGrow: 1, justifyContent: 'center' },
+  introduction: { alignItems: 'center', gap: spacing.sm },
   illustration: { width: 276, height: 124, alignItems: 'center', marginVertical: spacing.screen },
   frame: { overflow: 'hidden', borderRadius: radii.thumbnail },
   centerFrame: { width: 180, height: 114, boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)' },
@@ -61,5 +62,5 @@ const styles = StyleSheet.create({
     color: colors.warning,
   },
   message: { maxWidth: 290 },
-  actions: { flexGrow: 1, gap: spacing.gap, paddingTop: spacing.sm },
+  actions: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.gap, paddingTop: 32 },
 })

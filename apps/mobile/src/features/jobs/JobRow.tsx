@@ -85,7 +85,12 @@ export function JobRow({ job, onRequestDeletion }: JobRowProps) {
           />
           <View style={styles.text}>
             <View style={styles.line}>
-              <AppText variant="strong" numberOfLines={1} style={styles.fill}>
+              <AppText
+                variant="strong"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                style={styles.fill}
+              >
                 {job.name}
               </AppText>
               <Badge {...badge} />
@@ -114,7 +119,7 @@ export function JobRow({ job, onRequestDeletion }: JobRowProps) {
                 variant="caption"
                 color={job.status === 'failed' ? 'danger' : 'secondary'}
                 isTabular={isRunning}
-                numberOfLines={isNarrow ? 2 : 1}
+                numberOfLines={2}
                 style={styles.summary}
               >
                 {summary}

@@ -1,6 +1,6 @@
 import { formatClockTime } from '@subweld/core/formatting'
 import type { Job } from '@subweld/core/jobs'
-import { selectAudioTrack, type MediaInput } from '@subweld/core/media'
+import type { MediaInput } from '@subweld/core/media'
 import type { VideoSource } from '@subweld/core/services'
 import FileSearch from 'lucide-react-native/icons/file-search'
 import { useState } from 'react'
@@ -20,12 +20,6 @@ type RepickState =
   | { step: 'idle' | 'choosingSource' | 'picking' | 'denied' }
   | { step: 'rejected'; message: string }
   | { step: 'confirming'; replacement: MediaInput }
-
-/** Keeps the audio track that the user chose for `original`, if `replacement` has it. */
-function keepAudioTrack(original: MediaInput, replacement: MediaInput): MediaInput {
-  const withTrack = selectAudioTrack(replacement, original.audioStreamIndex)
-  return withTrack.audioStreamIndex === null ? replacement : withTrack
-}
 
 /** Picks a missing input again, then retries the job. */
 export function RepickButton({ job, missingInput }: { job: Job; missingInput: MediaInput }) {
@@ -53,11 +47,10 @@ export function RepickButton({ job, missingInput }: { job: Job; missingInput: Me
     if (result.status === 'failed') return setState({ step: 'rejected', message: result.message })
     const [rejectedFile] = result.rejectedFiles
     if (rejectedFile) return setState({ step: 'rejected', message: rejectedFile.message })
-    const [video] = result.videos
-    if (!video) return reset()
+    const [replacement] = result.videos
+    if (!replacement) return reset()
 
-    const replacement = keepAudioTrack(missingInput, video)
-    const differenceMs = Math.abs(replacement.durationMs - missingInput.durationMs)
+    const differenceMs = Math.abs(replacement.video.durationMs - missingInput.video.durationMs)
     if (differenceMs > MAX_DURATION_DIFFERENCE_MS) setState({ step: 'confirming', replacement })
     else acceptReplacement(replacement)
   }

@@ -10,7 +10,7 @@ export function UnreadableRecordsNotice() {
     <Notice
       tone="warning"
       title={`${formatCount(recordCount, 'saved job')} can’t be opened`}
-      message="Nothing was deleted. Updating Subweld may help."
+      message="Nothing was deleted, and your other jobs aren’t affected. Updating Subweld may help."
     />
   )
 }

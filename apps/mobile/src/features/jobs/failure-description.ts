@@ -1,22 +1,26 @@
 import { MISSING_INPUT_MESSAGE, type ErrorKind } from '@subweld/core/encoding'
 import { isJobInterrupted, type Job } from '@subweld/core/jobs'
+import { formatPercent } from './job-labels'
 
 const FAILURE_TEXTS: Record<ErrorKind, { title: string; advice?: string }> = {
   subtitle: { title: 'A subtitle line stopped the job' },
   media: { title: 'A video stopped the job' },
   storage: {
     title: 'The video couldn’t be saved',
-    advice: 'Free up some space, then tap Retry. Finished parts are kept.',
+    advice: 'Free up some space, then tap Retry.',
   },
   engine: { title: 'The job stopped' },
 }
 
 /** Says what happened to a failed job, and what to do next. */
 export function describeFailure(job: Job): { title: string; message: string } {
+  const resumeNote = job.progress > 0 ? ` Retry continues from ${formatPercent(job.progress)}.` : ''
   const errorMessage = job.errorMessage ?? 'Something went wrong.'
   if (isJobInterrupted(job)) {
-    const message = 'Your phone stopped the job. Retry keeps the parts that were already finished.'
-    return { title: errorMessage, message }
+    return {
+      title: errorMessage,
+      message: `Subweld was closed or stopped before the job finished.${resumeNote}`,
+    }
   }
 
   const missingInput = job.inputs.find((input) => input.id === job.missingInputId)
@@ -26,5 +30,5 @@ export function describeFailure(job: Job): { title: string; message: string } {
   }
 
   const { title, advice } = FAILURE_TEXTS[job.errorKind ?? 'engine']
-  return { title, message: advice ? `${errorMessage} ${advice}` : errorMessage }
+  return { title, message: advice ? `${errorMessage} ${advice}${resumeNote}` : errorMessage }
 }

@@ -1,5 +1,6 @@
 import type { NotificationPermission } from '@subweld/core/services'
 import Bell from 'lucide-react-native/icons/bell'
+import BellPlus from 'lucide-react-native/icons/bell-plus'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useStore } from 'zustand'
 import { ListRow } from '@/components/ListRow'
@@ -12,7 +13,7 @@ const LABEL = 'Notify when a job ends'
 const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, string> = {
   granted: 'Allowed in system settings',
   denied: 'Blocked in system settings',
-  undetermined: 'Subweld asks when you start a job',
+  undetermined: 'Not allowed yet',
 }
 
 export function NotificationSettings() {
@@ -21,11 +22,12 @@ export function NotificationSettings() {
   const isEnabled = useStore(settings, (state) => state.notificationsEnabled)
   const { value: permission, reload } = useExternalValue(() => notifier.getPermission())
 
-  async function setIsEnabled(notificationsEnabled: boolean) {
-    await settings.getState().update({ notificationsEnabled })
-    if (!notificationsEnabled || permission !== 'undetermined') return
-    await notifier.requestPermission()
-    reload()
+  // Allowing notifications is optional, so a rejected request only leaves the status as it is.
+  const requestPermission = () => void notifier.requestPermission().then(reload, reload)
+
+  function setIsEnabled(notificationsEnabled: boolean) {
+    void settings.getState().update({ notificationsEnabled })
+    if (notificationsEnabled && permission === 'undetermined') requestPermission()
   }
 
   return (
@@ -34,14 +36,18 @@ export function NotificationSettings() {
         icon={Bell}
         label={LABEL}
         description={permission ? PERMISSION_DESCRIPTIONS[permission] : 'Checking permission…'}
-        accessory={
-          <Toggle
-            accessibilityLabel={LABEL}
-            isOn={isEnabled}
-            onChange={(isOn) => void setIsEnabled(isOn)}
-          />
-        }
+        accessory={<Toggle accessibilityLabel={LABEL} isOn={isEnabled} onChange={setIsEnabled} />}
       />
+      {isEnabled && permission === 'undetermined' && (
+        <ListRow
+          icon={BellPlus}
+          iconColor="accent"
+          label="Allow notifications"
+          labelColor="accent"
+          trailingIcon={null}
+          onPress={requestPermission}
+        />
+      )}
       {isEnabled && permission === 'denied' && (
         <ListRow
           icon={ExternalLink}

@@ -31,7 +31,7 @@ async function restoreOrder({ tap, page }, orderNo) {
 test('an order bought on one install is restored on a fresh one', async () => {
   const firstInstall = await openPremiumOnFreshInstall()
   await firstInstall.tap('Buy for $4.99')
-  await firstInstall.waitForText('It restores Premium on another phone')
+  await firstInstall.waitForText('Keep it to restore Premium')
   const orderNo = await firstInstall.page.getByText(/^GPA\./).innerText()
   const secondInstall = await openPremiumOnFreshInstall()
 

@@ -155,7 +155,7 @@ describe('restore from the store account', () => {
 
     await pressButton('Restore purchase')
 
-    expect(await screen.findByText('No purchase on this store account')).toBeOnTheScreen()
+    expect(await screen.findByText('No purchase found')).toBeOnTheScreen()
   })
 })
 

@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
 
       await setSwitches({ billingOutcome: 'awaiting_approval' })
       await tap('Restore purchase')
-      await waitForText('No purchase on this store account')
+      await waitForText('No purchase found')
       await capture('not-owned')
 
       await tap(BUY_LABEL)

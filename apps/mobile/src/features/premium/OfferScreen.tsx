@@ -1,27 +1,27 @@
 import Gem from 'lucide-react-native/icons/gem'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useState } from 'react'
-import { ActivityIndicator, useWindowDimensions } from 'react-native'
+import { ActivityIndicator, ScrollView, useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
-import { Screen } from '@/components/Screen'
 import { navigateBack } from '@/components/ScreenHeader'
 import { TextButton } from '@/components/TextButton'
 import { useStores } from '@/stores/stores-context'
 import { colors } from '@/theme/tokens'
 import { BillingNotice } from './BillingNotice'
 import { PremiumFeatureList } from './PremiumFeatureList'
-import { PremiumHeader } from './PremiumHeader'
-import { PremiumHero } from './PremiumHero'
+import { PremiumLayout } from './PremiumLayout'
 import { RestoreSheet } from './RestoreSheet'
 import { useBillingActions } from './use-billing-actions'
+import { useIsCompact } from './use-is-compact'
 import { usePrice } from './use-price'
 
-/** Below this height, in unscaled points, the header's close button is the only one. */
-const MIN_HEIGHT_FOR_CLOSE_BUTTON = 700
+/** With large text on a short phone, a taller notice would push the buttons off the screen. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.3
 
 export function OfferScreen() {
   const store = useStores().entitlement
-  const { height, fontScale } = useWindowDimensions()
+  const maxNoticeHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_RATIO
+  const isCompact = useIsCompact()
   const { price, reloadPrice } = usePrice()
   const actions = useBillingActions()
   const [isRestoreSheetOpen, setIsRestoreSheetOpen] = useState(false)
@@ -35,18 +35,22 @@ export function OfferScreen() {
     setIsRestoreSheetOpen(true)
   }
 
-  const header = (
-    <PremiumHeader>
+  const headerAction = (
+    <>
       <TextButton label="Restore purchase" onPress={actions.restoreFromStore} />
       {actions.runningAction === 'restore_from_store' && (
         <ActivityIndicator aria-label="Checking your store account" color={colors.accent} />
       )}
-    </PremiumHeader>
+    </>
   )
 
   const footer = (
     <>
-      {noticeCode && !isRestoreSheetOpen && <BillingNotice code={noticeCode} />}
+      {noticeCode && !isRestoreSheetOpen && (
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: maxNoticeHeight }}>
+          <BillingNotice code={noticeCode} />
+        </ScrollView>
+      )}
       {price.status === 'unavailable' ? (
         <Button label="Reload price" icon={RotateCw} onPress={reloadPrice} />
       ) : (
@@ -63,21 +67,20 @@ export function OfferScreen() {
         isDisabled={actions.runningAction === 'buy'}
         onPress={openRestoreSheet}
       />
-      {height / fontScale >= MIN_HEIGHT_FOR_CLOSE_BUTTON && (
-        <Button label="Close" variant="plain" isCompact onPress={navigateBack} />
-      )}
+      {!isCompact && <Button label="Close" variant="plain" isCompact onPress={navigateBack} />}
     </>
   )
 
   return (
-    <Screen header={header} footer={footer}>
-      <PremiumHero
-        icon={Gem}
-        tone="accent"
-        title="Subweld Premium"
-        message="Pay once. Basic encoding stays free for good."
-      />
-      <PremiumFeatureList tone="accent" />
+    <PremiumLayout
+      icon={Gem}
+      tone="accent"
+      title="Subweld Premium"
+      message="Pay once. Basic encoding stays free for good."
+      headerAction={headerAction}
+      footer={footer}
+    >
+      <PremiumFeatureList isUnlocked={false} />
       {isRestoreSheetOpen && (
         <RestoreSheet
           orderNo={orderNo}
@@ -88,6 +91,6 @@ export function OfferScreen() {
           onClose={() => setIsRestoreSheetOpen(false)}
         />
       )}
-    </Screen>
+    </PremiumLayout>
   )
 }

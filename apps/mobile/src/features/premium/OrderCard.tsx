@@ -10,7 +10,7 @@ import { spacing, typography } from '@/theme/tokens'
 type RegistrationStatus = NonNullable<EntitlementRecord['registration']>['status']
 
 const REGISTRATION_MESSAGES: Record<RegistrationStatus, string> = {
-  registered: 'Keep this number. It restores Premium on another phone.',
+  registered: 'Keep it to restore Premium on another phone.',
   pending: 'This number will restore Premium on another phone once Subweld has reached its server.',
   refused:
     'This order can’t be restored by number. Premium stays unlocked here, and your store account restores it.',

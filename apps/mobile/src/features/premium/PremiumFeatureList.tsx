@@ -2,7 +2,6 @@ import { AUDIO_BITRATES_KBPS, MAX_CRF, MAX_HEIGHTS, MIN_CRF } from '@subweld/cor
 import Check from 'lucide-react-native/icons/check'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
-import type { Tone } from '@/theme/tokens'
 
 const FEATURES = [
   {
@@ -18,12 +17,23 @@ const FEATURES = [
   { label: 'MP4, MOV or MKV', description: 'The container your editor wants' },
 ]
 
-export function PremiumFeatureList({ tone }: { tone: Tone }) {
+export function PremiumFeatureList({ isUnlocked }: { isUnlocked: boolean }) {
   return (
     <RowGroup>
-      {FEATURES.map((feature) => (
-        <ListRow key={feature.label} icon={Check} iconColor={tone} isLabelStrong {...feature} />
-      ))}
+      {FEATURES.map(({ label, description }) =>
+        isUnlocked ? (
+          <ListRow key={label} icon={Check} iconColor="success" label={label} />
+        ) : (
+          <ListRow
+            key={label}
+            icon={Check}
+            iconColor="accent"
+            label={label}
+            description={description}
+            isLabelStrong
+          />
+        ),
+      )}
     </RowGroup>
   )
 }

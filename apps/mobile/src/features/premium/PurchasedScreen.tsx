@@ -4,14 +4,12 @@ import { AccessibilityInfo } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
-import { Screen } from '@/components/Screen'
 import { navigateBack } from '@/components/ScreenHeader'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useStores } from '@/stores/stores-context'
 import { OrderCard } from './OrderCard'
 import { PremiumFeatureList } from './PremiumFeatureList'
-import { PremiumHeader } from './PremiumHeader'
-import { PremiumHero } from './PremiumHero'
+import { PremiumLayout } from './PremiumLayout'
 
 export function PurchasedScreen() {
   const { entitlement, registration, hasSaveFailed, registerPendingPurchase } = useStore(
@@ -24,13 +22,13 @@ export function PurchasedScreen() {
   }, [registerPendingPurchase])
 
   return (
-    <Screen header={<PremiumHeader />} footer={<Button label="Continue" onPress={navigateBack} />}>
-      <PremiumHero
-        icon={BadgeCheck}
-        tone="success"
-        title="Purchased"
-        message="Subweld Premium is yours for good, offline too."
-      />
+    <PremiumLayout
+      icon={BadgeCheck}
+      tone="success"
+      title="Purchased"
+      message="Subweld Premium is yours for good, offline too."
+      footer={<Button label="Continue" onPress={navigateBack} />}
+    >
       {hasSaveFailed && (
         <Notice
           tone="warning"
@@ -51,7 +49,7 @@ export function PurchasedScreen() {
         />
       )}
       <SectionLabel label="Unlocked in Output settings" />
-      <PremiumFeatureList tone="success" />
-    </Screen>
+      <PremiumFeatureList isUnlocked />
+    </PremiumLayout>
   )
 }

@@ -1,12 +1,19 @@
 import { orderNoSchema } from '@subweld/core/entitlement'
 import { useState } from 'react'
-import { Keyboard } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { SectionLabel } from '@/components/SectionLabel'
 import { TextField } from '@/components/TextField'
 import type { BillingNoticeCode } from './billing-notices'
 import { BillingNotice } from './BillingNotice'
+
+/** Apple's emailed receipt has another number than the one that the app receives. */
+const ORDER_NO_HINT =
+  Platform.OS === 'android'
+    ? 'It’s in your Google Play receipt, and on the Premium screen of your other phone.'
+    : 'It’s on the Premium screen of the phone you bought it on.'
 
 interface RestoreSheetProps {
   /** The caller holds the text, so that it survives closing the sheet. */
@@ -40,7 +47,6 @@ export function RestoreSheet({
   return (
     <BottomSheet
       title="Restore by order number"
-      message="The number is on the Premium screen of the phone you bought it on, and in a Google Play receipt."
       onClose={onClose}
       footer={<Button label="Restore" isBusy={isRestoring} onPress={submitOrderNo} />}
     >
@@ -57,7 +63,13 @@ export function RestoreSheet({
         onChangeText={onChangeOrderNo}
         onSubmitEditing={submitOrderNo}
       />
-      {noticeCode && <BillingNotice code={noticeCode} />}
+      {noticeCode ? (
+        <BillingNotice code={noticeCode} />
+      ) : (
+        <AppText variant="caption" color="secondary">
+          {ORDER_NO_HINT}
+        </AppText>
+      )}
     </BottomSheet>
   )
 }

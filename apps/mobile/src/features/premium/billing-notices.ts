@@ -18,7 +18,7 @@ export const BILLING_NOTICES: Record<
     message: 'Check your connection and that you’re signed in to the store.',
   },
   awaiting_approval: {
-    tone: 'accent',
+    tone: 'secondary',
     title: 'Waiting for approval',
     message: 'Premium unlocks by itself once the payment goes through.',
   },
@@ -39,8 +39,8 @@ export const BILLING_NOTICES: Record<
   },
   not_owned: {
     tone: 'warning',
-    title: 'No purchase on this store account',
-    message: 'If you bought Premium with another account, restore it by order number.',
+    title: 'No purchase found',
+    message: 'If you bought Premium with another store account, restore it by order number.',
   },
   order_refused: {
     tone: 'danger',
@@ -50,7 +50,7 @@ export const BILLING_NOTICES: Record<
   server_unreachable: {
     tone: 'danger',
     title: 'Can’t reach the server, try again',
-    message: 'Restoring needs a connection. Nothing has changed.',
+    message: 'Restoring needs an internet connection.',
   },
   rate_limited: {
     tone: 'danger',

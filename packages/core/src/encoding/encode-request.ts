@@ -21,6 +21,8 @@ export interface EncodeProgress {
   /** Includes `resumedMs`. Never decreases, and never exceeds `totalMs`. */
   processedMs: number
   totalMs: number
+  /** The part of `processedMs` that is in complete files, from which Retry would continue. */
+  retainedMs: number
   /** Output time that complete segments of an earlier run supplied. */
   resumedMs: number
   projectedSizeBytes: number | null

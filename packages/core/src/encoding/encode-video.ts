@@ -59,7 +59,7 @@ async function encodeWith(
 
   // An earlier run can have been stopped while it was saving the finished file.
   if (directory.hasFile(outputFileName) && !(await findOutputFault(encoder, outputUri, plan))) {
-    progress.resume('segments', plan.output.durationMs)
+    progress.reportFinished('resumed')
   } else {
     const assFilter = subtitleTrack && (await buildAssFilter(encoder, subtitleTrack))
     await runConcurrently(run.signal, [
@@ -67,9 +67,9 @@ async function encodeWith(
       (signal) => writeAudio({ ...run, signal, encoder: services.createEncoder() }),
     ])
     await writeOutput(run)
+    progress.reportFinished('retained')
   }
   await directory.deleteFilesExcept(outputFileName)
-  progress.complete()
   // Last, so that it is among the lines that a job keeps.
   onLogLine(describeStreams(plan, encoderName))
   return { outputUri, sizeBytes: (await services.fileStore.getInfo(outputUri))?.sizeBytes ?? 0 }

@@ -52,10 +52,13 @@ function chooseAudioMode(
 ): OutputDescription['audioMode'] {
   const tracks = inputs.flatMap((input) => getSelectedAudioTrack(input) ?? [])
   if (tracks.length === 0) return 'none'
+  // In Matroska, each clip's end padding would be cut from the middle of the joined track.
+  const canJoinPackets =
+    isVideoCopied && haveSameVideoLayout(inputs) && settings.container !== 'mkv'
   const isCopyAllowed =
     type === 'burn'
       ? tracks.every((track) => meetsAudioSettings(track, settings.audioKbps))
-      : isVideoCopied && haveSameVideoLayout(inputs)
+      : canJoinPackets
   return isCopyAllowed && canCopyAudio(inputs) ? 'copy' : 'encode'
 }
 

@@ -3,29 +3,46 @@ import type { MediaInput } from '../media/media-input'
 import { escapeFilterValue } from './filter-escaping'
 
 const BT709_TAGS = 'range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709'
-const TO_BT709 = 'out_color_matrix=bt709:out_range=tv'
+/** The names that the `colorspace` filter has for the matrices of `scale`. */
+const COLOR_SPACE_NAMES = { bt601: 'smpte170m', bt709: 'bt709', bt2020: 'bt2020nc' }
 
 /** A deinterlacer needs a frame's neighbours, so it comes before any filter that drops frames. */
 export function buildDeinterlaceFilters({ video }: MediaInput): string[] {
   return video.isInterlaced ? ['bwdif=mode=send_frame'] : []
 }
 
-function buildConversionFilters(input: MediaInput, size: FrameSize, lutPath: string | null) {
-  const { colorMatrix, hasSquarePixels, isFullRange, pixelFormat } = input.video
-  const range = isFullRange ? 'pc' : 'tv'
-  const scale = `scale=${size.width}:${size.height}:in_color_matrix=${colorMatrix}:in_range=${range}`
-  if (lutPath) {
+function buildScaleFilter({ video }: MediaInput, { width, height }: FrameSize): string {
+  const range = video.isFullRange ? 'pc' : 'tv'
+  return `scale=${width}:${height}:in_color_matrix=${video.colorMatrix}:in_range=${range}`
+}
+
+function buildHdrFilters(input: MediaInput, size: FrameSize, lutPath: string): string[] {
+  return [
     // Scaling comes first, because the table costs the same for every pixel.
-    return [
-      scale,
-      'format=gbrp16le',
-      `lut3d=file=${escapeFilterValue(lutPath)}`,
-      `scale=${TO_BT709}`,
-    ]
+    buildScaleFilter(input, size),
+    'format=gbrp16le',
+    `lut3d=file=${escapeFilterValue(lutPath)}`,
+    'scale=out_color_matrix=bt709:out_range=tv',
+  ]
+}
+
+/** Returns no filter for a picture that already has the output's size and format. */
+function buildSdrFilters(input: MediaInput, size: FrameSize): string[] {
+  const { colorMatrix, hasSquarePixels, isFullRange, pixelFormat } = input.video
+  const filters: string[] = []
+  const needsScale =
+    !hasSquarePixels || !isSameFrameSize(input, size) || !/^yuvj?420p$/.test(pixelFormat)
+  if (needsScale) {
+    const output = `out_color_matrix=${colorMatrix}:out_range=tv`
+    filters.push(`${buildScaleFilter(input, size)}:${output}`, 'format=yuv420p')
   }
-  const hasOutputFormat = pixelFormat === 'yuv420p' && colorMatrix === 'bt709' && !isFullRange
-  const hasOutputSize = hasSquarePixels && isSameFrameSize(input, size)
-  return hasOutputFormat && hasOutputSize ? [] : [`${scale}:${TO_BT709}`]
+  const range = isFullRange && !needsScale ? 'pc' : 'tv'
+  if (colorMatrix !== 'bt709' || range === 'pc') {
+    // `scale` changes the matrix by way of RGB, which takes 7 times as long.
+    const source = `iall=bt709:ispace=${COLOR_SPACE_NAMES[colorMatrix]}:irange=${range}`
+    filters.push(`colorspace=${source}:all=bt709:range=tv:format=yuv420p`)
+  }
+  return filters
 }
 
 /**
@@ -41,7 +58,9 @@ export function buildPictureFilters(
   const pictureSize = fitFrameSize(input, frameSize)
   const hasBars = !isSameFrameSize(pictureSize, frameSize)
   return [
-    ...buildConversionFilters(input, pictureSize, lutPath),
+    ...(lutPath
+      ? buildHdrFilters(input, pictureSize, lutPath)
+      : buildSdrFilters(input, pictureSize)),
     'format=yuv420p',
     'setsar=1',
     `setparams=${BT709_TAGS}:field_mode=prog`,

@@ -8,12 +8,13 @@ type Rgb = readonly [number, number, number]
 const LUT_SIZE = 33
 /** The luminance of HDR reference white (ITU-R BT.2408). Linear light below is relative to it. */
 const REFERENCE_WHITE_NITS = 203
-const HLG_PEAK_NITS = 1000
+/** The nominal peak of HLG, and the usual mastering peak of PQ. */
+const PEAK_NITS = 1000
 const HLG_SYSTEM_GAMMA = 1.2
-const PQ_PEAK_NITS = 10_000
+const PQ_FULL_SCALE_NITS = 10_000
 const DISPLAY_GAMMA = 2.4
 /** Light up to this level is kept as it is, and everything brighter is compressed. */
-const KNEE = 0.5
+const KNEE = 0.25
 
 /** The inverse OETF of ITU-R BT.2100: scene light from 0 to 1. */
 function decodeHlg(signal: number): number {
@@ -32,10 +33,10 @@ function scaleRgb([red, green, blue]: Rgb, factor: number): Rgb {
 }
 
 function convertToDisplayLight(decoded: Rgb, transfer: HdrTransfer): Rgb {
-  if (transfer === 'pq') return scaleRgb(decoded, PQ_PEAK_NITS / REFERENCE_WHITE_NITS)
+  if (transfer === 'pq') return scaleRgb(decoded, PQ_FULL_SCALE_NITS / REFERENCE_WHITE_NITS)
   const luminance = 0.2627 * decoded[0] + 0.678 * decoded[1] + 0.0593 * decoded[2]
   const gain = luminance ** (HLG_SYSTEM_GAMMA - 1)
-  return scaleRgb(decoded, (gain * HLG_PEAK_NITS) / REFERENCE_WHITE_NITS)
+  return scaleRgb(decoded, (gain * PEAK_NITS) / REFERENCE_WHITE_NITS)
 }
 
 function convertBt2020ToBt709([red, green, blue]: Rgb): Rgb {
@@ -46,12 +47,24 @@ function convertBt2020ToBt709([red, green, blue]: Rgb): Rgb {
   ]
 }
 
-/** Scales all channels alike, which keeps the hue of skin and sky. */
-function compressHighlights(light: Rgb): Rgb {
+/** A Reinhard curve that leaves the knee at slope 1 and reaches SDR white at `PEAK_NITS`. */
+function compressLight(light: number): number {
+  if (light <= KNEE) return light
+  const excess = (light - KNEE) / (1 - KNEE)
+  const peakExcess = (PEAK_NITS / REFERENCE_WHITE_NITS - KNEE) / (1 - KNEE)
+  const compressed = (excess * (1 + excess / peakExcess ** 2)) / (1 + excess)
+  return Math.min(1, KNEE + (1 - KNEE) * compressed)
+}
+
+/**
+ * Compressing all channels by one factor keeps the hue, but makes a sunlit colour darker than the
+ * grey beside it. Compressing each channel keeps its brightness, but bleaches skin and sky. The
+ * mean of the two looks natural.
+ */
+function compressHighlights(light: Rgb): number[] {
   const peak = Math.max(...light)
-  if (peak <= KNEE) return light
-  const excess = (peak - KNEE) / (1 - KNEE)
-  return scaleRgb(light, (KNEE + ((1 - KNEE) * excess) / (1 + excess)) / peak)
+  const sharedFactor = peak > KNEE ? compressLight(peak) / peak : 1
+  return light.map((channel) => (channel * sharedFactor + compressLight(channel)) / 2)
 }
 
 /** Builds a `.cube` table from BT.2020 HDR signal values to BT.709 SDR signal values. */

@@ -11,7 +11,7 @@ export async function writeAudio(run: EncodeRun): Promise<void> {
   const isComplete =
     directory.hasFile(AUDIO_FILE_NAME) &&
     !(await findAudioFault(encoder, directory.getUri(AUDIO_FILE_NAME), plan))
-  if (isComplete) return progress.resume('audio', plan.output.durationMs)
+  if (isComplete) return progress.report('audio', 'resumed', plan.output.durationMs)
 
   await directory.createFile(AUDIO_FILE_NAME, async (partialUri) => {
     const paths = await Promise.all(plan.clips.map(({ input }) => encoder.resolvePath(input.uri)))
@@ -19,10 +19,10 @@ export async function writeAudio(run: EncodeRun): Promise<void> {
       run,
       buildAudioArguments(plan, paths),
       partialUri,
-      ({ processedMs }) => progress.update('audio', processedMs),
+      ({ processedMs }) => progress.report('audio', 'pending', processedMs),
     )
     const fault = status === 'succeeded' ? await findAudioFault(encoder, partialUri, plan) : status
     if (fault) throw new EngineError(`Audio encode: ${fault}.`, logLines)
   })
-  progress.update('audio', plan.output.durationMs)
+  progress.report('audio', 'retained', plan.output.durationMs)
 }

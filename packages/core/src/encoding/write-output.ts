@@ -43,7 +43,7 @@ export async function writeOutput(run: EncodeRun): Promise<void> {
 
   await directory.createFile(getOutputFileName(plan), async (partialUri) => {
     const { status, logLines } = await runCommand(run, args, partialUri, ({ processedMs }) =>
-      progress.update('mux', processedMs),
+      progress.report('mux', 'pending', processedMs),
     )
     const inputs = plan.clips.map((clip) => clip.input)
     await assertInputsUnchanged(services.fileStore, inputs)

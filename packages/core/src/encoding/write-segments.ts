@@ -85,16 +85,21 @@ export async function writeSegments(run: EncodeRun, settings: SegmentSettings): 
     if (result) addCompleteSegment(segment, result)
     else pendingSegments.push(segment)
   }
-  progress.resume('segments', completeMs, completeBytes)
+  progress.report('segments', 'resumed', completeMs, completeBytes)
 
   for (const segment of pendingSegments) {
     const result = await writeSegment(run, segment, settings, (current) => {
       // With -copyts, FFmpeg counts time from its first report, so the frame count can be ahead.
       const frameMs = (current.frameCount * 1000) / plan.output.fps
       const segmentMs = Math.min(getDurationMs(segment), Math.max(current.processedMs, frameMs))
-      progress.update('segments', completeMs + segmentMs, completeBytes + current.sizeBytes)
+      progress.report(
+        'segments',
+        'pending',
+        completeMs + segmentMs,
+        completeBytes + current.sizeBytes,
+      )
     })
     addCompleteSegment(segment, result)
-    progress.update('segments', completeMs, completeBytes)
+    progress.report('segments', 'retained', completeMs, completeBytes)
   }
 }

@@ -1,4 +1,9 @@
-export { compareClips, suggestFrameSize, type ClipDifference } from './clip-comparison'
+export {
+  compareClips,
+  haveMatchingVideo,
+  suggestFrameSize,
+  type ClipDifference,
+} from './clip-comparison'
 export { capFrameSize, frameSizeSchema, isSameShape, type FrameSize } from './frame-size'
 export { importVideo } from './import-video'
 export { INPUT_WHITELIST_ARGUMENTS } from './input-whitelist'

@@ -1,0 +1,200 @@
+import type { Scenario } from '../scenario'
+
+const LONG_NAME = 'Dolomites – the long way over the pass, second edit (final) 山の旅'
+
+function createSrt(texts: readonly string[]): string {
+  const formatTime = (timeMs: number) =>
+    new Date(timeMs).toISOString().slice(11, 23).replace('.', ',')
+  return texts
+    .map((text, index) => {
+      const times = [index * 100, index * 100 + 100].map(formatTime).join(' --> ')
+      return `${index + 1}\n${times}\n${text}\n`
+    })
+    .join('\n')
+}
+
+const ASS_WITH_FAULTS = `[Script Info]
+ScriptType: v4.00+
+
+[V4+ Styles]
+Format: Name, Fontname, Fontsize
+Style: Default,Gandhi Sans,28
+
+[Events]
+Format: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text
+Dialogue: 0,0:00:01.00,0:00:03.00,Default,,0,0,0,,{\\fnKomika Axis}We left before dawn.
+Dialogue: 0,0:00:04.00,0:00:06.00,Narrator,,0,0,0,,The path climbs through the forest.
+`
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'valid',
+    async run({ open, tap, chooseFiles, waitForText, encoder, capture, page }) {
+      await open()
+      await tap('Burn subtitles')
+      await waitForText('Pick video')
+      await capture('empty')
+      await tap('Pick video')
+      await tap('Files')
+      const resumeProbes = encoder.holdProbes()
+      await chooseFiles('dolomites.mp4')
+      await waitForText('Getting your video…')
+      await capture('picking')
+      resumeProbes()
+      await waitForText('dolomites.mp4')
+      await tap('Pick subtitles')
+      await chooseFiles('english.srt')
+      await waitForText('All cues')
+      await capture('valid')
+
+      await tap('Shift timing, 0.0 s')
+      await tap('1.0 seconds later')
+      await capture('shift')
+      await page.getByLabel('Seconds', { exact: true }).fill('12.5')
+      await tap('Apply')
+      await waitForText('+12.5 s')
+      await capture('warnings')
+      await page.getByRole('button', { name: /All cues/ }).click()
+      await waitForText('Cue 1')
+      await capture('cues')
+      await page.getByRole('button', { name: /^Cue 2,/ }).click()
+      await capture('cue-editor')
+      await tap('Cancel')
+      await page.getByLabel('Search cues').fill('glacier')
+      await waitForText('No matching cues')
+      await capture('cues-no-match')
+      await tap('Back')
+      await tap('Back')
+      await capture('discard')
+    },
+  },
+  {
+    name: 'errors',
+    async run({ open, tap, chooseFiles, waitForText, capture, page }) {
+      await open()
+      await tap('Burn subtitles')
+      await tap('Pick video')
+      await tap('Files')
+      await chooseFiles('dolomites.mp4')
+      await tap('Pick subtitles')
+      await chooseFiles('broken.srt')
+      await waitForText('Fix 2 errors to continue')
+      await capture('blocked')
+      await page.getByRole('button', { name: /View all/ }).click()
+      await waitForText('Subtitle errors')
+      await capture('errors')
+      await tap('Fix all (1)')
+      await waitForText('Corrected')
+      await capture('errors-fixed')
+      await page.getByRole('button', { name: 'Edit line' }).first().click()
+      const lineField = page.getByLabel('Line', { exact: true })
+      await lineField.fill('00:00:22,000 --> 00:00:24,5')
+      await tap('Save')
+      await waitForText('needs 3 digits')
+      await capture('editor-error')
+      await lineField.fill('00:00:22,000 --> 00:00:24,500')
+      await tap('Save')
+      await waitForText('Undo all')
+      await capture('errors-resolved')
+      await tap('Done')
+      await capture('corrected')
+    },
+  },
+  {
+    name: 'bad-input',
+    options: { switches: { deniesAccess: true } },
+    async run({ open, tap, chooseFiles, waitForText, capture, setSwitches }) {
+      await open()
+      await tap('Burn subtitles')
+      await tap('Pick video')
+      await tap('Photo library')
+      await waitForText('Open system settings')
+      await capture('access-denied')
+      await setSwitches({ deniesAccess: false })
+      await tap('Pick video')
+      await tap('Files')
+      await chooseFiles({ name: 'holiday.mp4', content: 'Not a video' })
+      await waitForText('Can’t use holiday.mp4')
+      await tap('Pick subtitles')
+      await chooseFiles({ name: 'captions.srt', content: 'WEBVTT\n\n00:01.000 --> 00:02.000\nHi' })
+      await waitForText('WebVTT file')
+      await capture('bad-files')
+
+      await tap('Pick video')
+      await tap('Files')
+      await chooseFiles({ name: `${LONG_NAME}.mp4`, copyOf: 'lagoon.mp4' })
+      await tap('Replace subtitle')
+      const frenchSrt = createSrt(['Le café était déjà fermé.', 'Nous sommes partis à la nuit.'])
+      await chooseFiles({ name: `${LONG_NAME}.srt`, content: Buffer.from(frenchSrt, 'latin1') })
+      await waitForText('Unreadable text')
+      await capture('bad-encoding')
+      await tap('Choose encoding')
+      await capture('encoding')
+      await tap('Use Windows-1252')
+      await waitForText('All cues')
+      await capture('portrait-long-names')
+    },
+  },
+  {
+    name: 'ass',
+    async run({ open, tap, chooseFiles, waitForText, capture, page }) {
+      await open()
+      await tap('Burn subtitles')
+      await tap('Pick video')
+      await tap('Files')
+      await chooseFiles('dolomites.mp4')
+      await tap('Pick subtitles')
+      await chooseFiles('styled.ass')
+      await waitForText('Styles come from the file')
+      await capture('ass')
+      await tap('Change subtitles')
+      await chooseFiles({ name: 'episode-04.ass', content: ASS_WITH_FAULTS })
+      await waitForText('Unknown style')
+      await capture('ass-unknown-style')
+      await tap('Fix it')
+      await waitForText('2 fonts missing')
+      await capture('ass-missing-fonts')
+      await page.getByRole('button', { name: /All cues/ }).click()
+      await page.getByRole('button', { name: /^Cue 1,/ }).click()
+      await capture('ass-cue-editor')
+    },
+  },
+  {
+    name: 'many-problems',
+    async run({ open, tap, chooseFiles, waitForText, capture, page }) {
+      await open()
+      await tap('Burn subtitles')
+      await tap('Pick subtitles')
+      const content = createSrt(Array<string>(50_000).fill('Hello')).replaceAll('-->', '->')
+      await chooseFiles({ name: 'archive.srt', content })
+      await page.getByRole('button', { name: /View all/ }).click()
+      await waitForText('Fix all (50,000)')
+      await capture('many-problems')
+    },
+  },
+  {
+    name: 'failed-job',
+    async run({ open, tap, seedJobs, waitForText, capture, page }) {
+      const problem = {
+        cueIndex: 3,
+        lineNumber: 11,
+        lineText: 'The lake is called ᎠᎼᎩ here.',
+        code: 'missing_glyph' as const,
+        severity: 'error' as const,
+        explanation: 'No font can draw the words of this cue. Import a font for its language.',
+        ranges: [{ start: 19, end: 22 }],
+      }
+      await seedJobs([
+        { status: 'failed', errorKind: 'subtitle', subtitleChanges: { problems: [problem] } },
+      ])
+      await open()
+      await page
+        .getByRole('button', { name: /dolomites/ })
+        .first()
+        .click()
+      await tap('Show subtitle problem')
+      await waitForText('Cue 3 · Line 11')
+      await capture('job-subtitle-problem')
+    },
+  },
+]

@@ -1,5 +1,6 @@
 import fs from 'node:fs'
 import { BUNDLED_FONT_FILES } from '@subweld/core/fonts'
+import { pickBurnInputs } from '../../harness/app-steps'
 import type { Session } from '../../harness/session'
 import { getBundledFontPath } from '../../host/host-fonts'
 import type { Scenario } from '../scenario'
@@ -25,20 +26,6 @@ const FONT_FILES = [
   renameFont('Oswald_700Bold.ttf', 'Oswald', 'Poster'),
 ]
 
-async function pickFiles(
-  { open, tap, chooseFiles, waitForText }: Session,
-  video: string,
-  subtitle: Parameters<Session['chooseFiles']>[0],
-) {
-  await open('/burn')
-  await tap('Pick video')
-  await tap('Files')
-  await chooseFiles(video)
-  await waitForText(video)
-  await tap('Pick subtitles')
-  await chooseFiles(subtitle)
-}
-
 async function waitForPreview({ page }: Session, cueText = '') {
   await page
     .getByRole('img', { name: `Preview: ${cueText}` })
@@ -54,7 +41,8 @@ export const scenarios: Scenario[] = [
     name: 'srt',
     async run(session) {
       const { tap, chooseFiles, waitForText, capture, page } = session
-      await pickFiles(session, 'dolomites.mp4', 'english.srt')
+      await session.open()
+      await pickBurnInputs(session, 'dolomites.mp4', 'english.srt')
       await tap('Next: Style')
       await waitForPreview(session)
       await capture('default')
@@ -86,7 +74,8 @@ export const scenarios: Scenario[] = [
       const content = LONG_CUES.map(
         (text, index) => `${index + 1}\n00:00:${index}1,000 --> 00:00:${index}8,000\n${text}\n`,
       ).join('\n')
-      await pickFiles(session, 'lagoon.mp4', { name: 'lagoon.srt', content })
+      await session.open()
+      await pickBurnInputs(session, 'lagoon.mp4', { name: 'lagoon.srt', content })
       await session.tap('Next: Style')
       await waitForPreview(session)
       await session.capture('portrait')
@@ -100,7 +89,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'ass',
     async run(session) {
-      await pickFiles(session, 'dolomites.mp4', 'styled.ass')
+      await session.open()
+      await pickBurnInputs(session, 'dolomites.mp4', 'styled.ass')
       await session.tap('Styles come from the file')
       await waitForPreview(session)
       await session.capture('ass')

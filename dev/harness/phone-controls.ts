@@ -65,6 +65,7 @@ export async function createPhoneControls(page: Page, samplesDirectory: string) 
       await page.evaluate(
         (percentage) => {
           document.documentElement.style.setProperty('text-size-adjust', percentage)
+          visualViewport?.dispatchEvent(new Event('resize'))
         },
         `${textScale * 100}%`,
       )

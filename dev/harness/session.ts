@@ -72,7 +72,7 @@ export async function createSession(browser: Browser, appOrigin: string, options
       ])
       // Rejects with Metro's description of the build error.
       if (!bundle.ok()) await buildBundle(appOrigin)
-      await page.locator('#root').getByText(/\S/).first().waitFor()
+      await page.locator('#root').getByText(/\S/).filter({ visible: true }).first().waitFor()
     },
 
     /** Taps the visible button with this accessible name, or a name that contains it. */

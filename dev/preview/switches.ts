@@ -7,6 +7,8 @@ export interface Switches {
   hasLowStorage: boolean
   /** False as on Android, where no file browser shows app documents. */
   canBrowseAppDocuments: boolean
+  /** False as on an iPhone that suspends the app when the user leaves it. */
+  canContinueInBackground: boolean
   billingOutcome: FakeBillingOutcome
   /** The store account owns Premium, as after a purchase that was approved later. */
   ownsPremium: boolean
@@ -20,6 +22,7 @@ const DEFAULT_SWITCHES: Switches = {
   deniesNotifications: false,
   hasLowStorage: false,
   canBrowseAppDocuments: true,
+  canContinueInBackground: true,
   billingOutcome: 'success',
   ownsPremium: false,
 }

@@ -18,7 +18,7 @@ export async function createPreviewServices(host: HostClient): Promise<Services>
     getCurrentDate: () => new Date(),
     // FFmpeg runs on the host, which does not stop when the tab is hidden.
     backgroundExecution: {
-      start: async () => ({ canContinueInBackground: true }),
+      start: async () => ({ canContinueInBackground: readSwitches().canContinueInBackground }),
       update: () => {},
       stop: async () => {},
       addExpirationListener: () => () => {},

@@ -8,6 +8,7 @@ const OUTCOME_LABELS: Record<FakeBillingOutcome, string> = {
   network_error: 'Has no network',
   awaiting_approval: 'Awaits approval',
   price_unavailable: 'Is unavailable',
+  no_answer: 'Never answers',
 }
 
 export function SwitchPanel() {
@@ -45,6 +46,7 @@ export function SwitchPanel() {
         {renderSwitch('deniesNotifications', 'Deny notifications')}
         {renderSwitch('hasLowStorage', 'Low storage')}
         {renderSwitch('canBrowseAppDocuments', 'Files shows app documents')}
+        {renderSwitch('canContinueInBackground', 'Jobs run in the background')}
       </div>
       <h3>Store</h3>
       <div className="row-list">

@@ -32,6 +32,7 @@ export function createHostFileStore(dataDirectory: string): FileStore {
       fs.copyFile(resolvePath(sourceUri), await prepareDestination(destinationUri)),
     delete: (uri) => fs.rm(resolvePath(uri), { force: true, recursive: isAppUri(uri) }),
     async listDirectory(uri) {
+      if (!isAppUri(uri) && !uri.startsWith('file:')) return null
       const directoryPath = resolvePath(uri)
       const names = await fs.readdir(directoryPath).catch(() => null)
       const getEntryUri = (name: string) =>

@@ -50,6 +50,7 @@ export function createTestPhone() {
   function writeFile(uri: string, content = 'content') {
     fs.mkdirSync(path.dirname(getPath(uri)), { recursive: true })
     fs.writeFileSync(getPath(uri), content)
+    fs.utimesSync(getPath(uri), new Date(clock.timeMs), new Date(clock.timeMs))
     return uri
   }
 
@@ -93,6 +94,7 @@ export function createTestPhone() {
   }
 
   async function launch({ succeedsAtOnce = false } = {}) {
+    clock.timeMs += 1000
     const appProcess = createSimulatedProcess()
     const pipeline = createScriptedPipeline({ succeedsAtOnce })
     const expirationListeners: ((expiration: BackgroundExpiration) => void)[] = []

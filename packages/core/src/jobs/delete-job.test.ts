@@ -1,5 +1,5 @@
 import fs from 'node:fs'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { createTestPhone } from '../../../../test/support/queue-harness'
 import { PRIVATE_DIRECTORY_URI } from '../files'
 
@@ -56,4 +56,30 @@ test('an old job does not delete a newer output that took its name', async () =>
 
   expect(newJob.outputUri).toBe(oldJob.outputUri)
   expect(phone.hasFile(newJob.outputUri)).toBe(true)
+})
+
+test('clearing finished jobs is one update that keeps outputs and active jobs', async () => {
+  const { phone, app, job: firstJob } = await finishJob()
+  const secondJob = await app.runJob()
+  const { job: runningJob } = await app.startJob()
+  const listener = vi.fn()
+  app.queue.store.subscribe(listener)
+
+  await app.queue.deleteFinishedJobs([firstJob.id, secondJob.id, runningJob.id])
+
+  expect(listener).toHaveBeenCalledTimes(1)
+  expect(app.queue.store.getState().jobs).toMatchObject([{ id: runningJob.id }])
+  expect([...phone.storedItems.keys()].filter((key) => !key.endsWith(runningJob.id))).toEqual([])
+  expect(phone.hasFile(firstJob.outputUri)).toBe(true)
+  expect(phone.hasFile(firstJob.inputs[0].thumbnailUri)).toBe(false)
+})
+
+test('a job that cannot be cleared comes back with its files', async () => {
+  const { phone, app, job } = await finishJob()
+  phone.storage.removeItem = () => Promise.reject(new Error('SQLITE_IOERR'))
+
+  await expect(app.queue.deleteFinishedJobs([job.id])).rejects.toThrow('couldn’t be cleared')
+
+  expect(app.getJob(job.id)).toBe(job)
+  expect(phone.hasFile(job.inputs[0].thumbnailUri)).toBe(true)
 })

@@ -63,6 +63,8 @@ export interface JobQueue {
   replaceSubtitle(jobId: string, subtitle: SubtitleRequest): Promise<void>
   /** Cancels the job first if it is active. */
   deleteJob(jobId: string, options: { deletesOutput: boolean }): Promise<void>
+  /** Deletes the jobs in one state update. Keeps their outputs, and skips active jobs. */
+  deleteFinishedJobs(jobIds: readonly string[]): Promise<void>
   deleteOutput(jobId: string): Promise<void>
   /** Returns the last 200 lines of the engine log, also while the job runs. */
   readLog(jobId: string): Promise<string[]>

@@ -1,6 +1,6 @@
 import { encodeVideo } from '../encoding'
 import { createDraftJob } from './create-job'
-import { deleteJob, deleteJobOutput } from './delete-job'
+import { deleteFinishedJobs, deleteJob, deleteJobOutput } from './delete-job'
 import { replaceInput, replaceSubtitle } from './edit-job'
 import { createFileCleaner, type FileUsers } from './file-cleaner'
 import { storeFinishedJob } from './finish-job'
@@ -27,14 +27,17 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
   const jobStore = createJobStore()
   const repository = createJobRepository(services.storage)
   const withJobLock = createJobLock()
-  /** Requests whose jobs are being created. Their inputs may have left the draft already. */
+  /** Requests whose jobs are being created. Their files belong to no stored job yet. */
   const pendingRequests = new Set<JobRequest>()
-  const fileCleaner = createFileCleaner(services.fileStore, jobStore, {
+  const fileCleaner = createFileCleaner(services, jobStore, {
     getDraftInputs: () => [
       ...options.getDraftInputs(),
       ...[...pendingRequests].flatMap(({ inputs }) => inputs),
     ],
-    getRetainedUris: options.getRetainedUris,
+    getRetainedUris: () => [
+      ...options.getRetainedUris(),
+      ...[...pendingRequests].map(({ id }) => getJobUris(id).directoryUri),
+    ],
   })
   const { getImportedFonts = () => [] } = options
   const context = { services, repository, jobStore, fileCleaner, getImportedFonts, withJobLock }
@@ -68,7 +71,7 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
     try {
       return await addToQueue(await createDraftJob(services, request, { isPremium, date }))
     } catch (error) {
-      await fileCleaner.releaseUris([getJobUris(request.id).directoryUri])
+      await services.fileStore.delete(getJobUris(request.id).directoryUri)
       throw error
     }
   }
@@ -143,6 +146,8 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
         (job) => deleteJob(context, job, deletesOutput || isActive),
       )
     },
+
+    deleteFinishedJobs: (jobIds) => deleteFinishedJobs(context, jobIds),
 
     deleteOutput: (jobId) =>
       changeJob(

@@ -28,6 +28,13 @@ export type JobRepository = ReturnType<typeof createJobRepository>
 
 /** Stores one record for each job, and a marker key that lets launch find the unfinished ones. */
 export function createJobRepository(storage: KeyValueStorage) {
+  /** On Android, one damaged row fails a whole `multiGet`, so the rows are then read singly. */
+  function readItems(keys: readonly string[]) {
+    const readItem = async (key: string) =>
+      [key, await storage.getItem(key).catch(() => null)] as const
+    return storage.multiGet(keys).catch(() => Promise.all(keys.map(readItem)))
+  }
+
   return {
     /** Newest first. */
     async readIndex(): Promise<JobIndexEntry[]> {
@@ -45,7 +52,7 @@ export function createJobRepository(storage: KeyValueStorage) {
     /** Leaves out, and never changes, records that are corrupt or of another format version. */
     async readJobs(entries: readonly JobIndexEntry[]): Promise<Job[]> {
       if (entries.length === 0) return []
-      const items = await storage.multiGet(entries.map(({ key }) => key))
+      const items = await readItems(entries.map(({ key }) => key))
       return items.flatMap(([key, text]) => {
         const job = parseRecord(text ?? '', { version: FORMAT_VERSION, schema: jobSchema })
         return job && getRecordKey(job) === key ? [job] : []

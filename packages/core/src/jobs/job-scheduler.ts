@@ -105,7 +105,7 @@ export function createJobScheduler(
     await detachOlderOutputs(context, job)
     jobStore.putJobs([job], { runProgress: null })
     if (job.status !== 'cancelled') emitEvent({ type: 'finished', job })
-    await fileCleaner.releaseInputs(job.inputs)
+    await fileCleaner.releaseJobs([job])
   }
 
   async function processQueue() {

@@ -5,7 +5,8 @@ import type { JobQueueState } from './job-queue-types'
 export type JobStore = ReturnType<typeof createJobStore>
 
 function compareNewestFirst(first: Job, second: Job): number {
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  // ISO dates in UTC sort as text.
+  return Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt)
 }
 
 /** The queue's state in memory. */
@@ -30,8 +31,9 @@ export function createJobStore() {
       store.setState({ ...otherState, jobs: [...jobsById.values()].sort(compareNewestFirst) })
     },
 
-    removeJob(jobId: string) {
-      store.setState({ jobs: getJobs().filter(({ id }) => id !== jobId) })
+    removeJobs(jobs: readonly Job[]) {
+      const removedIds = new Set(jobs.map(({ id }) => id))
+      store.setState({ jobs: getJobs().filter(({ id }) => !removedIds.has(id)) })
     },
 
     /** Oldest `queuedAt` first. */

@@ -147,3 +147,17 @@ test.each(DAMAGES)(
     expect(phone.grantedUris.size).toBe(1)
   },
 )
+
+test('a row that storage cannot return does not hide the other jobs', async () => {
+  const phone = createTestPhone()
+  const history = createHistory(3)
+  await storeJobs(phone.storage, history)
+  const error = new Error('Row too big to fit into CursorWindow')
+  vi.spyOn(phone.storage, 'multiGet').mockRejectedValue(error)
+  vi.spyOn(phone.storage, 'getItem').mockRejectedValueOnce(error)
+
+  const { queue } = await phone.launch()
+  await queue.waitUntilIdle()
+
+  expect(queue.store.getState()).toMatchObject({ jobs: history.slice(1), unreadableRecordCount: 1 })
+})

@@ -12,7 +12,7 @@ const PAGE_SIZE = 20
 /** Ends a job that was running when the process died. */
 async function endAbandonedRun({ services }: JobContext, job: Job): Promise<Job> {
   const date = services.getCurrentDate()
-  const output = await findPublishedOutput(services.fileStore, job)
+  const output = await findPublishedOutput(services.fileStore, job).catch(() => null)
   if (output) return markSucceeded(job, output, date)
   await deletePartialCopies(services.fileStore, job)
   return markFailed(job, new JobError('engine', INTERRUPTED_MESSAGE), date)
@@ -42,7 +42,7 @@ function listUnreadableIds(entries: readonly JobIndexEntry[], jobs: readonly Job
  */
 export async function loadRecentJobs(context: JobContext): Promise<() => Promise<void>> {
   const { repository, jobStore, fileCleaner } = context
-  const [entries, sweepCandidateUris] = await Promise.all([
+  const [entries, finishSweep] = await Promise.all([
     repository.readIndex(),
     fileCleaner.beginSweep(),
   ])
@@ -54,15 +54,14 @@ export async function loadRecentJobs(context: JobContext): Promise<() => Promise
     const olderEntries = entries.filter((entry, index) => !isRecent(entry, index))
     const olderJobs: Job[] = []
     for (let index = 0; index < olderEntries.length; index += PAGE_SIZE) {
-      // The records of a page that fails to load count as unreadable.
       const pageEntries = olderEntries.slice(index, index + PAGE_SIZE)
-      olderJobs.push(...(await loadPage(context, pageEntries).catch(() => [])))
+      olderJobs.push(...(await loadPage(context, pageEntries)))
     }
     const unreadableIds = listUnreadableIds(entries, [...recentJobs, ...olderJobs])
     jobStore.putJobs(olderJobs, {
       loadStatus: 'complete',
       unreadableRecordCount: unreadableIds.length,
     })
-    await fileCleaner.finishSweep(sweepCandidateUris, unreadableIds)
+    await finishSweep(unreadableIds)
   }
 }

@@ -67,6 +67,7 @@ async function createPoster(services: JobServices, { job, log }: Run, output: Pi
       timeMs: job.subtitle.posterTimeMs,
       outputUri: posterUri,
       maxShortSide: POSTER_SHORT_SIDE,
+      isExact: true,
     })
     return posterUri
   } catch (error) {

@@ -9,7 +9,10 @@ import {
   type OutputSettings,
 } from '@subweld/core/encoding'
 import { STYLE_LIMITS, type SubtitleStyle } from '@subweld/core/subtitle-rendering'
-import { InvalidOptionArgumentError, Option, type Command } from 'commander'
+import { InvalidOptionArgumentError, Option, type createCommand } from 'commander'
+
+/** commander 7 exports the name `Command` as a type that its own subcommands do not satisfy. */
+type Command = ReturnType<typeof createCommand>
 
 const SEGMENT_DURATION_LIMITS = { min: 1, max: 60 }
 const OFFSET_LIMITS_MS = { min: -600_000, max: 600_000 }

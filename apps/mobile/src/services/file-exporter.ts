@@ -1,5 +1,6 @@
+import { CONTAINERS } from '@subweld/core/encoding'
 import { UserFacingError } from '@subweld/core/errors'
-import { TEMPORARY_DIRECTORY_URI } from '@subweld/core/files'
+import { isAppUri, TEMPORARY_DIRECTORY_URI } from '@subweld/core/files'
 import { AccessDeniedError, type FileExporter } from '@subweld/core/services'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { openURL } from 'expo-linking'
@@ -31,14 +32,19 @@ async function openIosDirectory(directoryUri: string): Promise<boolean> {
   return true
 }
 
-/** expo-media-library names the video after its URI, so a document needs a copy under its name. */
+/** Other apps name a file after its URL, so one that is stored under another name needs a copy. */
+async function copyUnderName(uri: string, name: string): Promise<string> {
+  const copyUri = `${TEMPORARY_DIRECTORY_URI}/${createUuid()}/${name.replace(/[/\\]/g, '_')}`
+  await fileStore.copy(uri, copyUri)
+  return copyUri
+}
+
 async function saveDocumentToPhotos(contentUri: string, name: string): Promise<void> {
-  const directoryUri = `${TEMPORARY_DIRECTORY_URI}/${createUuid()}`
+  const copyUri = await copyUnderName(contentUri, name)
   try {
-    await fileStore.copy(contentUri, `${directoryUri}/${name}`)
-    await Asset.create(resolveUrl(`${directoryUri}/${name}`))
+    await Asset.create(resolveUrl(copyUri))
   } finally {
-    await fileStore.delete(directoryUri)
+    await fileStore.delete(copyUri)
   }
 }
 
@@ -50,10 +56,16 @@ export const fileExporter: FileExporter = {
     return openInBrowser(directoryUri).catch(() => false)
   },
 
-  shareFile: async (uri, name) =>
-    isContentUri(uri)
-      ? FileAccess.shareDocument(uri)
-      : shareAsync(resolveUrl(uri), { mimeType: 'video/*', dialogTitle: name }),
+  async shareFile(uri, name) {
+    if (isContentUri(uri)) return FileAccess.shareDocument(uri)
+    const hasOtherName = isAppUri(uri) && !uri.endsWith(`/${name}`)
+    // The copy stays until the next launch, since the receiving app may read it later.
+    const sharedUri = hasOtherName ? await copyUnderName(uri, name) : uri
+    const isVideo = CONTAINERS.some((container) => name.endsWith(`.${container}`))
+    await shareAsync(resolveUrl(sharedUri), {
+      mimeType: isVideo ? 'video/*' : 'application/octet-stream',
+    })
+  },
 
   async saveToPhotos(uri, name) {
     if (Platform.OS === 'ios' && /\.mkv$/i.test(name)) {

@@ -3,6 +3,8 @@ import type { LogFragment } from '../../../modules/media-encoder'
 const INFO_LEVEL = 32
 const LOG_LEVELS: Record<string, number> = { quiet: -8, fatal: 8, error: 16, warning: 24 }
 const LOG_LEVEL_OPTIONS = ['-v', '-loglevel']
+/** FFmpeg starts a line with this, whereas FFmpegKit starts every fragment with it. */
+const CONTEXT_PREFIX_PATTERN = /^(\[[^\]]+ @ 0x[\da-f]+\] )+/
 
 /**
  * Removes the log level option from `args`. FFmpegKit has one level for the whole process, so a
@@ -43,7 +45,8 @@ export function createLogCollector(
 
   function addFragment({ level, text }: LogFragment): void {
     fragmentCount += 1
-    if (level <= maxLevel) addText(text)
+    if (level > maxLevel) return
+    addText(partialLine ? text.replace(CONTEXT_PREFIX_PATTERN, '') : text)
   }
 
   return {

@@ -22,6 +22,8 @@ function createProject(platform) {
       ...preset.moduleNameMapper,
       '^@/assets/(.*)$': '<rootDir>/apps/mobile/assets/$1',
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+      // Metro bundles these two from source.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -6,6 +6,12 @@ jest.mock('react-native-keyboard-controller', () =>
 )
 jest.mock('expo-video', () => jest.requireActual('./expo-video.mock'))
 
+// The real provider renders nothing until native code reports the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
 // A phone has no Buffer, and @exodus/bytes throws on import when one exists beside Expo's decoder.
 const nodeBuffer = globalThis.Buffer
 Reflect.deleteProperty(globalThis, 'Buffer')

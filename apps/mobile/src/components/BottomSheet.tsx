@@ -41,14 +41,14 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
   return (
     <SheetWindow onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[styles.backdrop, backdropStyle]}>
-          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
-        </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
         >
+          <Animated.View style={[styles.backdrop, backdropStyle]}>
+            <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
+          </Animated.View>
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }, sheetStyle]}
@@ -80,7 +80,7 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     ...contentColumn,
     flexShrink: 1,

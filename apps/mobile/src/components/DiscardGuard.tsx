@@ -7,7 +7,7 @@ import { Button } from './Button'
 interface DiscardGuardProps {
   /** Whether leaving the screen would lose something that the user set up. */
   hasChanges: boolean
-  /** Called when the screen is removed, with or without a question. Keep its identity stable. */
+  /** Called when this component unmounts, so render it beside the `Screen` and keep it stable. */
   onLeave: () => void
 }
 

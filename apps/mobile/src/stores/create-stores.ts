@@ -17,11 +17,13 @@ export function createStores(services: Services) {
     onSaveError: (error) =>
       toast.getState().showError(error, 'This setting couldn’t be saved. Your phone may be full.'),
   })
+  const fonts = createFontStore(services)
   const jobQueue: JobQueue = createJobQueue(services, {
     getDraftInputs() {
       const { video } = burnDraft.getState()
       return [...(video ? [video] : []), ...mergeDraft.getState().clips]
     },
+    getImportedFonts: () => fonts.getState().importedFonts,
     getRetainedUris() {
       const { outputDirectory } = settings.getState()
       return outputDirectory ? [outputDirectory.uri] : []
@@ -33,7 +35,7 @@ export function createStores(services: Services) {
   return {
     burnDraft,
     entitlement: createEntitlementStore(services),
-    fonts: createFontStore(services),
+    fonts,
     jobAlerts: createJobAlertStore(services.notifier, {
       jobQueue,
       isEnabled: () => settings.getState().notificationsEnabled,

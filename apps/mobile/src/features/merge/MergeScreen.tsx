@@ -47,48 +47,50 @@ export function MergeScreen() {
   )
 
   return (
-    <Screen
-      header={<ScreenHeader title="Join videos" step="1 of 2" />}
-      isScrollable={clips.length === 0}
-      footer={
-        clips.length > 0 ? (
-          footer
+    <>
+      <Screen
+        header={<ScreenHeader title="Join videos" step="1 of 2" />}
+        isScrollable={clips.length === 0}
+        footer={
+          clips.length > 0 ? (
+            footer
+          ) : (
+            <Button
+              icon={Plus}
+              label={isPicking ? 'Getting your clips…' : 'Add clips'}
+              isBusy={isPicking}
+              onPress={openSourceSheet}
+            />
+          )
+        }
+      >
+        {clips.length > 0 ? (
+          <ClipList
+            header={
+              <View style={styles.listHeader}>
+                {pickResultNotices}
+                {request && <MergeModeNotice request={request} />}
+                <FrameSizeNotice />
+                <SectionLabel
+                  label={formatCount(clips.length, 'clip')}
+                  detail={`${formatClockTime(getTotalDurationMs(clips))} total`}
+                />
+              </View>
+            }
+            footer={<ClipListActions onAddClips={openSourceSheet} />}
+          />
         ) : (
-          <Button
-            icon={Plus}
-            label={isPicking ? 'Getting your clips…' : 'Add clips'}
-            isBusy={isPicking}
-            onPress={openSourceSheet}
-          />
-        )
-      }
-    >
-      {clips.length > 0 ? (
-        <ClipList
-          header={
-            <View style={styles.listHeader}>
-              {pickResultNotices}
-              {request && <MergeModeNotice request={request} />}
-              <FrameSizeNotice />
-              <SectionLabel
-                label={formatCount(clips.length, 'clip')}
-                detail={`${formatClockTime(getTotalDurationMs(clips))} total`}
-              />
-            </View>
-          }
-          footer={<ClipListActions onAddClips={openSourceSheet} />}
-        />
-      ) : (
-        <>
-          {pickResultNotices}
-          <EmptyState
-            icon={Combine}
-            tone="accent"
-            title="Pick the clips to join"
-            message={`Add 2 to ${MAX_CLIP_COUNT} clips, then drag them into order. Matching clips join in seconds, with no loss of quality.`}
-          />
-        </>
-      )}
+          <>
+            {pickResultNotices}
+            <EmptyState
+              icon={Combine}
+              tone="accent"
+              title="Pick the clips to join"
+              message={`Add 2 to ${MAX_CLIP_COUNT} clips, then drag them into order. Matching clips join in seconds, with no loss of quality.`}
+            />
+          </>
+        )}
+      </Screen>
       {isSourceSheetOpen && (
         <VideoSourceSheet
           title="Add clips from"
@@ -97,7 +99,7 @@ export function MergeScreen() {
         />
       )}
       <DiscardGuard hasChanges={clips.length > 0} onLeave={reset} />
-    </Screen>
+    </>
   )
 }
 

@@ -34,7 +34,7 @@ export function AdvancedFieldSheet({
     >
       <View style={styles.field}>
         <Picker
-          aria-label={field.label}
+          accessibilityLabel={field.label}
           prompt={field.label}
           selectedValue={outputSettings[field.key]}
           onValueChange={(_value, index) => selectOption(index)}

@@ -1,3 +1,4 @@
+import { FREE_PRESET, type OutputRequest, type OutputSettings } from '@subweld/core/encoding'
 import type { AudioTrack, MediaInput } from '@subweld/core/media'
 
 type MediaInputOverrides = Partial<Omit<MediaInput, 'video'>> & {
@@ -64,5 +65,19 @@ export function createMediaInput(overrides: MediaInputOverrides = {}): MediaInpu
       isTrimmed: false,
       ...overrides.video,
     },
+  }
+}
+
+export function createOutputRequest(
+  type: OutputRequest['type'],
+  inputs: MediaInput[],
+  settings: Partial<OutputSettings> = {},
+): OutputRequest {
+  return {
+    type,
+    inputs,
+    settings: { ...FREE_PRESET, ...settings },
+    frameSize: null,
+    forcesReencode: false,
   }
 }

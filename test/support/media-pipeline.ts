@@ -3,7 +3,6 @@ import path from 'node:path'
 import {
   describeOutput,
   encodeVideo,
-  FREE_PRESET,
   type EncodeProgress,
   type EncodeRequest,
   type OutputSettings,
@@ -17,6 +16,7 @@ import { resolveHostPath } from '../../dev/host/host-paths'
 import { createHostServices } from '../../dev/host/host-services'
 import { createFakeEngine } from '../encoder.fake'
 import { createPickedFile, getFixturePath } from './media-fixtures'
+import { createOutputRequest } from './media-input-factory'
 import { createTemporaryDirectory } from './temporary-directory'
 
 const JOB_DIRECTORY_URI = `${JOBS_DIRECTORY_URI}/job`
@@ -66,9 +66,8 @@ export function createPipeline({
   }
 
   function createRequest(type: EncodeRequest['type'], inputs: MediaInput[], options: RunOptions) {
-    const settings = { ...FREE_PRESET, ...options.settings }
-    const defaults = { frameSize: null, forcesReencode: false, subtitleTrack: null }
-    return { ...defaults, ...options, type, inputs, settings }
+    const request = createOutputRequest(type, inputs, options.settings)
+    return { ...request, subtitleTrack: null, ...options, settings: request.settings }
   }
 
   async function encode(

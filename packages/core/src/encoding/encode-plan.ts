@@ -1,4 +1,4 @@
-import type { MediaInput } from '../media/media-input'
+import { isSeekable, type MediaInput } from '../media/media-input'
 import type { OutputRequest } from './encode-request'
 import { describeOutput, haveSameVideoLayout, type OutputDescription } from './output-description'
 import type { OutputSettings } from './output-settings'
@@ -55,10 +55,8 @@ function placeClips(inputs: readonly MediaInput[], output: OutputDescription): P
 function splitClip(clip: PlannedClip, fps: number, segmentDurationSeconds: number) {
   const { input, startSeconds, endSeconds } = clip
   const clipFrameCount = Math.round((endSeconds - startSeconds) * fps)
-  // MPEG-TS and MPEG-PS have no index, so a seek can land after the frame that it asks for.
-  const isSeekable = input.demuxer !== 'mpegts' && input.demuxer !== 'mpeg'
   const maxFrameCount = Math.max(1, Math.floor(segmentDurationSeconds * fps))
-  const segmentCount = isSeekable ? Math.ceil(clipFrameCount / maxFrameCount) : 1
+  const segmentCount = isSeekable(input) ? Math.ceil(clipFrameCount / maxFrameCount) : 1
   const getBoundary = (index: number) => Math.round((clipFrameCount * index) / segmentCount)
 
   return Array.from({ length: segmentCount }, (_, index) => ({

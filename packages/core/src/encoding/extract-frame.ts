@@ -1,6 +1,6 @@
 import { capFrameSize, type FrameSize } from '../media/frame-size'
 import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
-import type { MediaInput } from '../media/media-input'
+import { isSeekable, type MediaInput } from '../media/media-input'
 import type { Encoder, Services } from '../services'
 import { JobError } from './job-error'
 import { buildDeinterlaceFilters, buildPictureFilters } from './picture-filters'
@@ -16,6 +16,8 @@ interface FrameOptions {
   /** The app URI of the JPEG to write. */
   outputUri: string
   maxShortSide: number
+  /** Rules out the OS extractor, which on Android returns the nearest keyframe. */
+  isExact?: boolean
   /** Lets the caller cancel the extraction. */
   encoder?: Encoder
 }
@@ -67,6 +69,8 @@ async function extractWithEngine(
   ]
   const sourceArguments = [
     ...INPUT_WHITELIST_ARGUMENTS,
+    // Frames that follow an inexact seek are grey until the next keyframe.
+    ...(isSeekable(input) ? [] : ['-skip_frame', 'nokey']),
     ...(timeMs > 0 ? ['-ss', `${timeMs}ms`] : []),
     ...['-i', await encoder.resolvePath(input.uri), '-map', `0:${input.video.streamIndex}`],
     ...['-vf', filters.join(',')],
@@ -78,18 +82,18 @@ async function extractWithEngine(
 export async function extractFrame(
   services: FrameServices,
   input: MediaInput,
-  { encoder = services.createEncoder(), ...frameOptions }: FrameOptions,
+  { encoder = services.createEncoder(), isExact = false, ...frameOptions }: FrameOptions,
 ): Promise<void> {
   const { fileStore } = services
   const { outputUri, maxShortSide } = frameOptions
   const lastFrameMs = Math.max(0, input.video.durationMs - 2000 / input.fps)
   const timeMs = Math.floor(Math.min(frameOptions.timeMs, lastFrameMs))
-  const options = { ...frameOptions, timeMs, encoder }
+  const options = { ...frameOptions, timeMs, encoder, isExact }
   const frameSize = capFrameSize(input, maxShortSide)
 
   const attempts = [
     // The OS decodes in hardware, but its tone mapping would not match the output's.
-    ...(input.video.hdrTransfer
+    ...(isExact || input.video.hdrTransfer
       ? []
       : [() => extractWithSystem(services, input, options, frameSize)]),
     () => extractWithEngine(services, input, options, frameSize),

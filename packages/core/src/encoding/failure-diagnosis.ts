@@ -11,7 +11,9 @@ const DISK_FULL_PATTERN = /No space left on device|ENOSPC|Disk quota exceeded/
 /** With less than this free, a failed write is put down to the disk whatever its message. */
 const DISK_FULL_FREE_BYTES = 1_000_000
 
-const TRUNCATED_PACKET_PATTERN = /^\[.+\] stream \d+, offset \w+: partial file/
+/** The MP4 and Matroska demuxers log these, then skip to the next data that they can read. */
+const SKIPPED_DATA_PATTERN =
+  /^\[.+\] .*(: partial file|invalid as first byte of an EBML number|exceeds containing master)/
 /** FFmpeg 5.1 logs the first form for each packet that it cannot decode, and 9 the others. */
 const DECODE_ERROR_PATTERN =
   /^(Error while decoding stream|\[.+\] (Error submitting packet to decoder|Decoding error))/
@@ -29,12 +31,12 @@ function countDecodeErrors(logLines: readonly string[]): number {
 }
 
 /**
- * Throws a media error if FFmpeg lost more than a second of `input`. It exits with 0 in that
- * case, and the filters would hide the loss behind a frozen frame.
+ * Throws a media error if FFmpeg skipped part of `input`, or failed to decode over a second of it.
+ * It exits with 0 in both cases, and the filters would hide the loss behind a frozen frame.
  */
 export function assertInputDecoded(input: MediaInput, logLines: readonly string[]): void {
-  const isTruncated = logLines.some((line) => TRUNCATED_PACKET_PATTERN.test(line))
-  if (isTruncated || countDecodeErrors(logLines) > input.fps) {
+  const hasSkippedData = logLines.some((line) => SKIPPED_DATA_PATTERN.test(line))
+  if (hasSkippedData || countDecodeErrors(logLines) > input.fps) {
     throw new JobError(
       'media',
       `“${input.name}” is damaged: part of it cannot be read. Copy or download it again.`,

@@ -4,7 +4,7 @@ import type { EncodePlan } from './encode-plan'
 const MAX_HIGH_QUALITY_CRF = 20
 
 /** See docs/performance.md for how these were chosen. */
-const X264_FAST_ARGUMENTS = [
+export const X264_FAST_ARGUMENTS = [
   ...['-preset', 'superfast'],
   ...['-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=10'],
 ]

@@ -107,6 +107,11 @@ export function selectAudioTrack<Input extends Pick<MediaInput, 'video' | 'audio
   }
 }
 
+/** MPEG-TS and MPEG-PS have no index, so a seek can land anywhere near the time it asks for. */
+export function isSeekable({ demuxer }: MediaInput): boolean {
+  return demuxer !== 'mpegts' && demuxer !== 'mpeg'
+}
+
 export function getTotalDurationMs(inputs: readonly MediaInput[]): number {
   return inputs.reduce((totalMs, input) => totalMs + input.durationMs, 0)
 }

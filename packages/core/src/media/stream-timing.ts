@@ -43,9 +43,12 @@ export function getEndSeconds(report: ProbeReport, stream: ProbedStream): number
   const headerEndSeconds = getHeaderEndSeconds(stream)
   const packetEndSeconds = getLastPacketEndSeconds(report, stream)
   switch (getDemuxer(report)) {
-    // The header applies the edit list, which can hide the last packets.
     case 'mov':
-      return headerEndSeconds || packetEndSeconds
+      // The header applies the edit list, which can hide the last packets. But in a file that was
+      // cut among B-frames, it ends where the last frame starts.
+      return getPackets(report, stream)
+        .filter((packet) => !packet.isHidden && packet.timeSeconds >= headerEndSeconds - 0.001)
+        .reduce((end, packet) => Math.max(end, packet.endSeconds), headerEndSeconds)
     // Both are estimates, and each can miss the last few packets.
     case 'mpegts':
     case 'mpeg':

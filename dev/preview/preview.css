@@ -80,7 +80,7 @@ body {
 }
 .preview .row img {
   width: 72px;
-  height: 44px;
+  height: 40px;
   border-radius: 8px;
   background: #000;
   object-fit: contain;

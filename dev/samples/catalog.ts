@@ -15,25 +15,25 @@ const PALETTES = {
     skyTop: '2D1B4E',
     horizon: 'E2654A',
     sun: 'FFD28A',
-    ridges: ['3D2450', '251638', '120B20'],
+    ridges: { far: '3D2450', middle: '251638', near: '120B20' },
   },
   lagoon: {
     skyTop: '10506E',
     horizon: '7CC4CC',
     sun: 'FFF6DA',
-    ridges: ['2E808A', '1A5A66', '0C3442'],
+    ridges: { far: '2E808A', middle: '1A5A66', near: '0C3442' },
   },
   glacier: {
     skyTop: '2A4470',
     horizon: 'D5E0EE',
     sun: 'FFFFFF',
-    ridges: ['8098BC', '4C6894', '263A5C'],
+    ridges: { far: '8098BC', middle: '4C6894', near: '263A5C' },
   },
   meadow: {
     skyTop: '24503A',
     horizon: 'CFDC82',
     sun: 'FFFBE0',
-    ridges: ['5C9A50', '38743C', '1C4426'],
+    ridges: { far: '5C9A50', middle: '38743C', near: '1C4426' },
   },
 } satisfies Record<string, Palette>
 
@@ -80,7 +80,7 @@ export const SAMPLE_VIDEOS: readonly SampleVideo[] = [
   },
   {
     name: 'island.mov',
-    description: '720p, a mismatch for the two above',
+    description: '720p, unlike the two above',
     frameSize: { width: 1280, height: 720 },
     durationSeconds: 6,
     pitchHz: 294,

@@ -8,6 +8,8 @@ import { getPosterName, SAMPLE_VIDEOS, type SampleVideo } from './catalog'
 import { buildLandscapeScript, buildSkyFilter, LOOP_SECONDS } from './landscape'
 
 const FRAME_RATE = 30
+/** The motion is slow, so drawing every other frame looks the same and takes half the time. */
+const DRAWING_RATE = 15
 
 /** Named after a hash of the files in this directory, so an edit regenerates the samples. */
 export const SAMPLES_DIRECTORY = path.resolve(__dirname, '../../.cache/samples', hashSources())
@@ -36,11 +38,11 @@ async function generateVideo(video: SampleVideo, directory: string): Promise<voi
   fs.writeFileSync(path.join(directory, scriptName), buildLandscapeScript(video, video.frameSize))
 
   const filters = [
-    `color=size=16x${height}:rate=${FRAME_RATE},trim=end_frame=1`,
+    `color=size=16x${height}:rate=${DRAWING_RATE},trim=end_frame=1`,
     buildSkyFilter(video.palette),
     `scale=${width}:${height},setsar=1,format=yuv420p`,
-    `loop=loop=-1:size=1,setpts=N/${FRAME_RATE}/TB`,
-    `ass=${scriptName}`,
+    'loop=loop=-1:size=1,setpts=N',
+    `ass=${scriptName},fps=${FRAME_RATE}`,
   ]
   await runFfmpeg(
     ['-filter_complex', filters.join(','), '-r', `${FRAME_RATE}`, '-t', `${LOOP_SECONDS}`],
@@ -51,19 +53,8 @@ async function generateVideo(video: SampleVideo, directory: string): Promise<voi
   await runFfmpeg(
     ['-stream_loop', `${video.durationSeconds / LOOP_SECONDS - 1}`, '-i', loopName],
     ['-f', 'lavfi', '-i', buildSoundtrackFilter(video)],
-    [
-      '-c:v',
-      'copy',
-      '-c:a',
-      'aac',
-      '-ar',
-      '48000',
-      '-ac',
-      '2',
-      '-movflags',
-      '+faststart',
-      video.name,
-    ],
+    ['-c:a', 'aac', '-aac_coder', 'fast', '-ar', '48000', '-ac', '2'],
+    ['-c:v', 'copy', '-movflags', '+faststart', video.name],
     ['-frames:v', '1', '-vf', 'scale=320:-2', '-q:v', '3', getPosterName(video.name)],
   )
   for (const name of [scriptName, loopName]) fs.rmSync(path.join(directory, name))

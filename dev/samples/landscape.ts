@@ -5,8 +5,7 @@ export interface Palette {
   skyTop: string
   horizon: string
   sun: string
-  /** From the farthest ridge to the nearest. */
-  ridges: readonly [string, string, string]
+  ridges: Record<'far' | 'middle' | 'near', string>
 }
 
 export interface Landscape {
@@ -28,19 +27,22 @@ const HORIZON_FRACTION = 0.66
 /** ASS drawing commands. Each ridge ends below the lowest point of the ridge in front of it. */
 const RIDGES = [
   {
+    depth: 'far',
     swayPixels: 5,
     outline:
       'm -60 510 l 175 305 305 400 480 240 700 430 830 370 1020 435 1165 335 1340 430 1340 560 -60 560',
   },
   {
+    depth: 'middle',
     swayPixels: 12,
     outline: 'm -60 545 l 240 435 470 530 760 445 985 545 1340 470 1340 660 -60 660',
   },
   {
+    depth: 'near',
     swayPixels: 22,
     outline: 'm -60 625 b 300 520 520 585 760 612 b 960 634 1150 630 1340 580 l 1340 724 -60 724',
   },
-]
+] as const
 const SUN = {
   swayPixels: 1,
   centerY: 322,
@@ -63,10 +65,10 @@ export function buildLandscapeScript(landscape: Landscape, frameSize: FrameSize)
   const visibleWidth = Math.round((CANVAS_HEIGHT * frameSize.width) / frameSize.height)
   const shapes = [
     { ...SUN, color: palette.sun, x: sunX * visibleWidth, y: SUN.centerY },
-    ...RIDGES.map((ridge, index) => ({
+    ...RIDGES.map((ridge) => ({
       ...ridge,
       outline: isMirrored ? mirrorOutline(ridge.outline) : ridge.outline,
-      color: palette.ridges[index]!,
+      color: palette.ridges[ridge.depth],
       x: (visibleWidth - CANVAS_WIDTH) / 2,
       y: 0,
     })),

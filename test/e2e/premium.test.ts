@@ -16,9 +16,14 @@ afterAll(async () => {
   await database?.drop()
 })
 
+async function launchPremium({ open, tap }) {
+  await open('/settings')
+  await tap(/^Subweld Premium/)
+}
+
 async function openPremiumOnFreshInstall() {
   const session = await startSession({ entitlementServerUrl: server.url })
-  await session.open('/premium')
+  await launchPremium(session)
   return session
 }
 
@@ -38,7 +43,7 @@ test('an order bought on one install is restored on a fresh one', async () => {
   await restoreOrder(secondInstall, orderNo)
 
   await secondInstall.waitForText('Purchased')
-  await secondInstall.open('/premium')
+  await launchPremium(secondInstall)
   expect(await secondInstall.page.getByText(/^GPA\./).innerText()).toBe(orderNo)
 })
 

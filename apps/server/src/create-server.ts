@@ -42,7 +42,7 @@ export async function createServer(
   const pool = createPool(config.databaseUrl)
   const cleanupTimer = setInterval(() => {
     deleteExpiredFailures(pool).catch((error: unknown) => server.log.warn(error, 'cleanup failed'))
-  }, FAILURE_WINDOW_SECONDS * 1000).unref()
+  }, FAILURE_WINDOW_SECONDS * 1000)
   server.addHook('onClose', async () => {
     clearInterval(cleanupTimer)
     await pool.end()

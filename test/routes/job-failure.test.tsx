@@ -4,6 +4,7 @@ import fs from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { createSubtitleFailureScript } from '../encoder.fake'
 import { getFixturePath } from '../support/media-fixtures'
+import { createMediaInput } from '../support/media-input-factory'
 import {
   createLoopedVideo,
   enqueueBurn,
@@ -39,6 +40,12 @@ test.each([
   expect(screen.getByText(/^The cause\./)).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Show subtitle problem' })).toBeNull()
+})
+
+test('a damaged video can be picked again', async () => {
+  await renderJobDetail({ status: 'failed', errorKind: 'media', inputs: [createMediaInput()] })
+
+  expect(await screen.findByRole('button', { name: 'Pick the video again' })).toBeOnTheScreen()
 })
 
 test('a subtitle failure leads to the subtitle problem', async () => {

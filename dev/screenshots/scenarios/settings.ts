@@ -3,7 +3,7 @@ import type { Scenario } from '../scenario'
 export const scenarios: Scenario[] = [
   {
     name: 'free',
-    async run({ open, seedJobs, waitForText, tap, setSwitches, capture }) {
+    async run({ open, seedJobs, waitForText, tap, setSwitches, capture, page }) {
       await seedJobs([{}, { videos: ['lagoon.mp4'] }, { status: 'cancelled' }])
       await open('/settings')
       await waitForText('other files')
@@ -26,7 +26,7 @@ export const scenarios: Scenario[] = [
       await tap('Output folder, Movies')
       await waitForText('Choose another folder')
       await capture('output-directory')
-      await tap('Dismiss')
+      await page.getByRole('radio', { name: 'Movies' }).click()
 
       await tap('Licences')
       await waitForText('Built on free software')

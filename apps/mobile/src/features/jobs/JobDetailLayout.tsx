@@ -40,11 +40,8 @@ export function JobDetailLayout({ job, onPlay, extraRow, footer, children }: Job
       }
       footer={footer}
     >
-      <VideoPoster
-        uri={getPosterUri(job)}
-        frameSize={describeOutput(job)}
-        style={[styles.poster, !isActive && !onPlay && styles.dimmed]}
-      >
+      <VideoPoster uri={getPosterUri(job)} frameSize={describeOutput(job)} style={styles.poster}>
+        {!isActive && !onPlay && <View style={styles.dimmer} />}
         {onPlay && (
           <Touchable aria-label={`Play ${job.name}`} onPress={onPlay} style={styles.playTarget}>
             <View style={styles.playButton}>
@@ -82,7 +79,7 @@ export function JobDetailLayout({ job, onPlay, extraRow, footer, children }: Job
 
 const styles = StyleSheet.create({
   poster: { borderRadius: radii.card },
-  dimmed: { opacity: 0.5 },
+  dimmer: { ...StyleSheet.absoluteFill, backgroundColor: colors.canvas, opacity: 0.5 },
   playTarget: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   playButton: { padding: 16, borderRadius: radii.pill, backgroundColor: colors.scrim },
 })

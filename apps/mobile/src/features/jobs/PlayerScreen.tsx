@@ -27,7 +27,10 @@ function Player({ job, outputUri }: { job: Job; outputUri: string }) {
   const { status } = useEvent(player, 'statusChange', { status: player.status })
 
   // A notification can open another screen above this one.
-  useEffect(() => (isFocused ? player.play() : player.pause()), [player, isFocused])
+  useEffect(() => {
+    if (isFocused) player.play()
+    else player.pause()
+  }, [player, isFocused])
 
   const title = job.outputFileName ?? job.name
   if (status === 'error') {

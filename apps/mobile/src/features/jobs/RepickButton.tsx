@@ -21,8 +21,8 @@ type RepickState =
   | { step: 'rejected'; message: string }
   | { step: 'confirming'; replacement: MediaInput }
 
-/** Picks a missing input again, then retries the job. */
-export function RepickButton({ job, missingInput }: { job: Job; missingInput: MediaInput }) {
+/** Picks a missing or damaged input again, then retries the job. */
+export function RepickButton({ job, input }: { job: Job; input: MediaInput }) {
   const services = useServices()
   const { jobQueue } = useStores()
   const { replaceInputAndRetry } = useJobCommands(job)
@@ -31,7 +31,7 @@ export function RepickButton({ job, missingInput }: { job: Job; missingInput: Me
 
   function acceptReplacement(replacement: MediaInput) {
     reset()
-    void replaceInputAndRetry(missingInput.id, replacement)
+    void replaceInputAndRetry(input.id, replacement)
   }
 
   function discardReplacement(replacement: MediaInput) {
@@ -50,7 +50,7 @@ export function RepickButton({ job, missingInput }: { job: Job; missingInput: Me
     const [replacement] = result.videos
     if (!replacement) return reset()
 
-    const differenceMs = Math.abs(replacement.video.durationMs - missingInput.video.durationMs)
+    const differenceMs = Math.abs(replacement.video.durationMs - input.video.durationMs)
     if (differenceMs > MAX_DURATION_DIFFERENCE_MS) setState({ step: 'confirming', replacement })
     else acceptReplacement(replacement)
   }
@@ -69,7 +69,7 @@ export function RepickButton({ job, missingInput }: { job: Job; missingInput: Me
       />
       {state.step === 'choosingSource' && (
         <VideoSourceSheet
-          title={`Find ${missingInput.name}`}
+          title={`Find ${input.name}`}
           onSelect={(source) => void pickReplacement(source)}
           onClose={reset}
         />
@@ -77,7 +77,7 @@ export function RepickButton({ job, missingInput }: { job: Job; missingInput: Me
       {state.step === 'confirming' && (
         <BottomSheet
           title="Use a different video?"
-          message={`${state.replacement.name} is ${formatClockTime(state.replacement.durationMs)} long, and ${missingInput.name} was ${formatClockTime(missingInput.durationMs)}.`}
+          message={`${state.replacement.name} is ${formatClockTime(state.replacement.durationMs)} long, and ${input.name} was ${formatClockTime(input.durationMs)}.`}
           onClose={() => discardReplacement(state.replacement)}
         >
           <Button label="Use this video" onPress={() => acceptReplacement(state.replacement)} />

@@ -1,4 +1,5 @@
 import type { Job } from '@subweld/core/jobs'
+import type { MediaInput } from '@subweld/core/media'
 import { router } from 'expo-router'
 import Ban from 'lucide-react-native/icons/ban'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
@@ -9,15 +10,21 @@ import { JobDetailLayout } from './JobDetailLayout'
 import { RepickButton } from './RepickButton'
 import { useJobCommands } from './use-job-commands'
 
+/** Returns the input that failed the job, where it is known. */
+function findFaultyInput({ inputs, errorKind, missingInputId }: Job): MediaInput | undefined {
+  if (errorKind === 'media' && inputs.length === 1) return inputs[0]
+  return inputs.find((input) => input.id === missingInputId)
+}
+
 /** Job detail for a failed or cancelled job. */
 export function StoppedJobDetail({ job }: { job: Job }) {
   const { retryJob } = useJobCommands(job)
-  const missingInput = job.inputs.find((input) => input.id === job.missingInputId)
+  const faultyInput = findFaultyInput(job)
   const hasSubtitleProblem = job.errorKind === 'subtitle'
 
   const footer = (
     <>
-      {missingInput && <RepickButton job={job} missingInput={missingInput} />}
+      {faultyInput && <RepickButton job={job} input={faultyInput} />}
       {hasSubtitleProblem && (
         <Button
           label="Show subtitle problem"
@@ -30,7 +37,7 @@ export function StoppedJobDetail({ job }: { job: Job }) {
         />
       )}
       <Button
-        variant={missingInput || hasSubtitleProblem ? 'secondary' : 'primary'}
+        variant={faultyInput || hasSubtitleProblem ? 'secondary' : 'primary'}
         icon={RotateCcw}
         label="Retry"
         onPress={() => void retryJob()}

@@ -51,7 +51,7 @@ export function ClearJobsSheet({ finishedJobs, onClose }: ClearJobsSheetProps) {
 
   async function deleteClearableJobs() {
     device.playHaptic('impact')
-    for (const job of clearableJobs) await jobQueue.deleteJob(job.id, { deletesOutput: false })
+    await jobQueue.deleteFinishedJobs(clearableJobs.map((job) => job.id))
   }
 
   async function clearJobs() {

@@ -30,7 +30,7 @@ export function LicencesScreen() {
         message="Subweld includes a build of FFmpeg under the GNU General Public License, version 3, and comes with no warranty. The videos you make are yours."
       >
         <Button
-          variant="secondary"
+          variant="tinted"
           isCompact
           icon={ExternalLink}
           label="Read the GPL-3.0"

@@ -10,7 +10,7 @@ import { createJobRequest } from '../support/job-factories'
 import { findColor, readFrame, runFfmpeg } from '../support/media-analysis'
 import { createPickedFile } from '../support/media-fixtures'
 import { launchMediaQueue } from '../support/media-queue'
-import { createAss, createSrt } from '../support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../support/subtitle-texts'
 import { createTrackWorkspace } from '../support/subtitle-tracks'
 
 vi.mock('../../dev/host/host-fonts', { spy: true })
@@ -56,7 +56,7 @@ function expectSolidBox({ count, width, height }, expectedWidth) {
 test('burns an ASS file in the font that is attached to the MKV', async () => {
   const { burn, findCaption } = await createWorkspace({ attachedFont: createBlockFont() })
 
-  const job = await burn(createAss('ABC', { fontName: 'Block' }))
+  const job = await burn(createStyledAss('ABC', { fontName: 'Block' }))
 
   expectSolidBox(await findCaption(job), 3 * 25)
 })
@@ -65,7 +65,7 @@ test('does not report a font that is attached to the MKV as missing', async () =
   const { services, video, getTrackOptions } = await createWorkspace({
     attachedFont: createBlockFont(),
   })
-  const subtitleText = createAss('ABC{\\fnGhost}ABC', { fontName: 'Block' })
+  const subtitleText = createStyledAss('ABC{\\fnGhost}ABC', { fontName: 'Block' })
 
   const problems = await findFontProblems(services, await getTrackOptions(subtitleText, { video }))
 
@@ -76,14 +76,14 @@ test('burns in the default font when the attached font is damaged', async () => 
   const attachedFont = createBlockFont().subarray(0, 100)
   const { burn, findCaption } = await createWorkspace({ attachedFont })
 
-  const job = await burn(createAss('HELLO WORLD', { fontName: 'Block' }))
+  const job = await burn(createStyledAss('HELLO WORLD', { fontName: 'Block' }))
 
   expect((await findCaption(job)).count).toBeGreaterThan(100)
 })
 
 test.each([
-  ['the font of its style', createSrt('ABCA'), 'Block'],
-  ['the only font with its characters', createSrt(TAMIL_TEXT), 'Inter'],
+  ['the font of its style', createSrtCues('ABCA'), 'Block'],
+  ['the only font with its characters', createSrtCues(TAMIL_TEXT), 'Inter'],
 ])(
   'a waiting job still uses %s after that font is deleted',
   async (_description, subtitleText, fontFamily) => {
@@ -102,7 +102,7 @@ test.each([
 test('a job with a cue that no font can draw fails at that line', async () => {
   const { burn } = await createWorkspace()
 
-  const job = await burn(createSrt(`OK\n${TAMIL_TEXT}`))
+  const job = await burn(createSrtCues(`OK\n${TAMIL_TEXT}`))
 
   expect(job).toMatchObject({ status: 'failed', errorKind: 'subtitle', outputUri: null })
   expect(job.subtitle.problems).toMatchObject([{ code: 'missing_glyph', lineNumber: 4 }])
@@ -111,7 +111,7 @@ test('a job with a cue that no font can draw fails at that line', async () => {
 test('a job with one emoji that no font can draw succeeds', async () => {
   const { burn } = await createWorkspace()
 
-  expect(await burn(createSrt('Hello 😀'))).toMatchObject({ status: 'succeeded' })
+  expect(await burn(createSrtCues('Hello 😀'))).toMatchObject({ status: 'succeeded' })
 })
 
 test('a job fails when the engine has no font at all', async () => {
@@ -121,7 +121,7 @@ test('a job fails when the engine has no font at all', async () => {
   vi.mocked(prepareFontconfig).mockReturnValue(configurationPath)
   onTestFinished(() => vi.mocked(prepareFontconfig).mockRestore())
 
-  const job = await burn(createSrt('Hello'))
+  const job = await burn(createSrtCues('Hello'))
 
   expect(job).toMatchObject({ status: 'failed', errorKind: 'subtitle', outputUri: null })
   expect(job.subtitle.problems).toMatchObject([{ code: 'missing_font', lineNumber: 3 }])

@@ -12,13 +12,13 @@ import { createJobRequest } from '../support/job-factories'
 import { findColor, readFrame } from '../support/media-analysis'
 import { probeFixture } from '../support/media-job-requests'
 import { launchMediaQueue } from '../support/media-queue'
-import { createAss, createSrt } from '../support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../support/subtitle-texts'
 import { createTrackWorkspace } from '../support/subtitle-tracks'
 
 const YELLOW = [255, 255, 0]
 const STYLE = { ...DEFAULT_SUBTITLE_STYLE, fontFamily: 'Lora', sizePt: 70, primaryColor: '#FFFF00' }
-const SRT = createSrt('We reached the pass at sunset, and nobody said a word.')
-const ASS = createAss('{\\c&H00FFFF&\\fs120\\bord9\\move(200,500,1000,500)}Sunset')
+const SRT = createSrtCues('We reached the pass at sunset, and nobody said a word.')
+const ASS = createStyledAss('{\\c&H00FFFF&\\fs120\\bord9\\move(200,500,1000,500)}Sunset')
 
 function startPreview({ dataDirectory, services }, source) {
   const onResult = vi.fn()

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest'
 import { createBlockFont, encodeEmbeddedFont } from '../support/font-factory'
 import { findColor, getPixel, readFrame } from '../support/media-analysis'
 import { createMediaInput } from '../support/media-input-factory'
-import { createAss, createSrt } from '../support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../support/subtitle-texts'
 import { createTrackWorkspace } from '../support/subtitle-tracks'
 
 const WHITE = [255, 255, 255]
@@ -35,7 +35,7 @@ async function render(subtitleText, { width = 1280, height = 720, fontBytes, ...
 
 function renderBlocks(text, options = {}) {
   const style = { fontFamily: 'Block', ...options.style }
-  return render(createSrt(text), { ...options, style, fontBytes: createBlockFont() })
+  return render(createSrtCues(text), { ...options, style, fontBytes: createBlockFont() })
 }
 
 function expectNear(actual, expected, tolerance = 2) {
@@ -54,7 +54,7 @@ test.each([
   ['Thai', 'สวัสดีชาวโลก', 'NotoSansThai-Regular'],
   ['Devanagari', 'नमस्ते दुनिया', 'NotoSansDevanagari-Regular'],
 ])('draws %s at full size from a bundled font', async (_script, text, postScriptName) => {
-  const { box, failure, log } = await render(createSrt(text))
+  const { box, failure, log } = await render(createSrtCues(text))
 
   expect(log).toContain(postScriptName)
   expect(failure).toBeNull()
@@ -67,7 +67,7 @@ test.each([
   ['<b>Bold</b>', 'Inter-Bold'],
   ['<b><i>Both</i></b>', 'Inter-BoldItalic'],
 ])('draws %s in the face made for it', async (text, postScriptName) => {
-  expect((await render(createSrt(text))).log).toContain(postScriptName)
+  expect((await render(createSrtCues(text))).log).toContain(postScriptName)
 })
 
 test.each([
@@ -115,7 +115,7 @@ test.each([
   ['Thai', 'นี่คือประโยคภาษาไทยที่ยาวมากและไม่มีช่องว่างเลย'.repeat(2), 720, 1280],
   ['an unbroken word', 'abcdefghij'.repeat(8), 720, 1280],
 ])('wraps a long line of %s inside the margins', async (_description, text, width, height) => {
-  const { box } = await render(createSrt(text), { width, height })
+  const { box } = await render(createSrtCues(text), { width, height })
 
   expect(box.left).toBeGreaterThanOrEqual(40)
   expect(box.left + box.width).toBeLessThanOrEqual(width - 40)
@@ -123,7 +123,7 @@ test.each([
 })
 
 test('wraps a long Chinese line of an ASS file', async () => {
-  const { box } = await render(createAss(LONG_CHINESE_LINE))
+  const { box } = await render(createStyledAss(LONG_CHINESE_LINE))
 
   expect(box.left).toBeGreaterThanOrEqual(20)
   expect(box.height).toBeGreaterThan(70)
@@ -132,7 +132,7 @@ test('wraps a long Chinese line of an ASS file', async () => {
 test.each(['שלום לעולם', 'مرحبا بالعالم'])(
   'puts the final punctuation of %s on the left',
   async (text) => {
-    const { frame, box } = await render(createSrt(`${text}<font color="red">!</font>`))
+    const { frame, box } = await render(createSrtCues(`${text}<font color="red">!</font>`))
 
     const punctuation = findColor(frame, [255, 0, 0])
     expect(punctuation.count).toBeGreaterThan(0)
@@ -144,7 +144,7 @@ test('draws braces, backslashes and angle brackets as one line of literal text',
   const text = '{\\b1}C:\\N\\h<Bob>\\'
   const fontBytes = createBlockFont({ characters: [...new Set(text)].join('') })
 
-  const { box } = await render(createSrt(text), { fontBytes, style: { fontFamily: 'Block' } })
+  const { box } = await render(createSrtCues(text), { fontBytes, style: { fontFamily: 'Block' } })
 
   expectNear(box.width, text.length * 36)
   expectNear(box.height, 36)
@@ -153,13 +153,13 @@ test('draws braces, backslashes and angle brackets as one line of literal text',
 test('draws an ASS file in its embedded font', async () => {
   const fontLines = encodeEmbeddedFont(createBlockFont())
 
-  const { box } = await render(createAss('ABC', { fontName: 'Block', fontLines }))
+  const { box } = await render(createStyledAss('ABC', { fontName: 'Block', fontLines }))
 
   expectNear(box.count, 3 * 50 * 50, 400)
 })
 
 test('draws an ASS file whose font is missing in the default font', async () => {
-  const { box, failure, log } = await render(createAss('Hello', { fontName: 'Ghost' }))
+  const { box, failure, log } = await render(createStyledAss('Hello', { fontName: 'Ghost' }))
 
   expect(log).toMatch(/\(Ghost, 400, 0\) -> .*Inter-Regular/)
   expect(failure).toBeNull()
@@ -174,7 +174,7 @@ test('leaves out an emoji without failing', async () => {
 })
 
 test('keeps the animation timing of a cue that a shift starts before zero', async () => {
-  const subtitleText = createAss('{\\an7\\move(0,100,1000,100)}A', { fontName: 'Block' })
+  const subtitleText = createStyledAss('{\\an7\\move(0,100,1000,100)}A', { fontName: 'Block' })
 
   const { frame } = await render(subtitleText, { fontBytes: createBlockFont(), offsetMs: -500 })
 

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { compareCaptions } from '../support/caption-comparison'
 import { createBlockFont } from '../support/font-factory'
 import { findColor, readFrame } from '../support/media-analysis'
-import { createAss, createSrt } from '../support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../support/subtitle-texts'
 import { renderApp } from './support/render-app'
 import { createTestServices, getPickedFixture, writePickedFile } from './support/test-services'
 import { pressButton, startBurnDraft } from './support/user-actions'
@@ -16,7 +16,7 @@ const TWO_CUE_SRT =
 async function renderDraft({
   services = createTestServices(),
   video = 'baseline.mp4',
-  subtitle = writePickedFile('talk.srt', createSrt('We reached the pass at sunset.')),
+  subtitle = writePickedFile('talk.srt', createSrtCues('We reached the pass at sunset.')),
 } = {}) {
   const app = await renderApp({ services })
   await startBurnDraft(services, { video: getPickedFixture(video), subtitle })
@@ -145,7 +145,7 @@ test('Save as default keeps the style for the next launch', async () => {
 test('a font imported from the picker is selected and previewed', async () => {
   const { services } = await renderStyleScreen({
     video: 'landscape_1280x720_10fps.mp4',
-    subtitle: writePickedFile('talk.srt', createSrt('ABC')),
+    subtitle: writePickedFile('talk.srt', createSrtCues('ABC')),
   })
   await changeStyle(() => typeText('Text colour hex code', 'ff0'))
   services.filePicker.pickFonts.mockResolvedValueOnce([
@@ -163,7 +163,7 @@ test('a font imported from the picker is selected and previewed', async () => {
 })
 
 test('an ASS file gets the preview without style controls', async () => {
-  await renderDraft({ subtitle: writePickedFile('talk.ass', createAss('{\\i1}Hello')) })
+  await renderDraft({ subtitle: writePickedFile('talk.ass', createStyledAss('{\\i1}Hello')) })
 
   await pressButton(/^Styles come from the file/)
 

@@ -1,16 +1,15 @@
+import { createSrt } from './subtitle-builders'
+
 /** Cue N shows from second 2N - 2 to second 2N, and its text starts on line 4N - 1. */
-export function createSrt(...cueTexts: string[]) {
-  const formatTime = (seconds: number) => `00:00:${String(seconds).padStart(2, '0')},000`
-  return cueTexts
-    .map(
-      (text, index) =>
-        `${index + 1}\n${formatTime(2 * index)} --> ${formatTime(2 * index + 2)}\n${text}\n`,
-    )
-    .join('\n')
+export function createSrtCues(...cueTexts: string[]) {
+  return createSrt(cueTexts, 2000)
 }
 
 /** One white cue from 0 s to 2 s on a 1280 x 720 script. Style is line 7; Dialogue is line 11. */
-export function createAss(text: string, { fontName = 'Inter', fontLines = [] as string[] } = {}) {
+export function createStyledAss(
+  text: string,
+  { fontName = 'Inter', fontLines = [] as string[] } = {},
+) {
   return [
     ...['[Script Info]', 'PlayResX: 1280', 'PlayResY: 720', ''],
     '[V4+ Styles]',

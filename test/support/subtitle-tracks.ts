@@ -7,10 +7,10 @@ import {
   prepareSubtitleTrack,
   type SubtitleStyle,
 } from '@subweld/core/subtitle-rendering'
-import { parseSubtitle } from '@subweld/core/subtitles'
 import { createHostServices } from '../../dev/host/host-services'
 import { createPickedFile } from './media-fixtures'
 import { createMediaInput } from './media-input-factory'
+import { parseSubtitleText } from './subtitle-builders'
 import { createTemporaryDirectory } from './temporary-directory'
 
 interface TrackOptions {
@@ -18,10 +18,6 @@ interface TrackOptions {
   offsetMs?: number
   importedFonts?: Font[]
   video?: MediaInput
-}
-
-function parseText(text: string) {
-  return parseSubtitle({ name: 'subtitles', bytes: new TextEncoder().encode(text) })
 }
 
 /** Host services in a new directory, with the steps that lead to a subtitle track. */
@@ -39,7 +35,7 @@ export function createTrackWorkspace() {
     const { style, offsetMs = 0, importedFonts = [] } = options
     const { video = createMediaInput({ width: 1280, height: 720 }) } = options
     return {
-      document: await parseText(subtitleText),
+      document: await parseSubtitleText(subtitleText),
       style: { ...DEFAULT_SUBTITLE_STYLE, ...style },
       offsetMs,
       importedFonts,

@@ -17,6 +17,9 @@ const LANGUAGE_SAMPLE_CUE_COUNT = 500
 /** Above the half that a file with both a Chinese and a Japanese line for each cue has. */
 const JAPANESE_CUE_FRACTION = 0.6
 
+/** Laying out a cue in a fallback font costs far more than parsing it, so batches are small. */
+export const CUE_LOOP_OPTIONS = { endProgress: 1, batchSize: 32 }
+
 export type SubtitleContent = Pick<SubtitleDocument, 'cues' | 'assHeader'>
 
 interface AssBuilderOptions {

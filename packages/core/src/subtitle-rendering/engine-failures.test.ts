@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { createAss, createSrt } from '../../../../test/support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../../../../test/support/subtitle-texts'
 import { createTrackWorkspace } from '../../../../test/support/subtitle-tracks'
 import { findSubtitleFailure } from './engine-failures'
 
@@ -14,7 +14,7 @@ async function findFailure(subtitleText, logLine) {
 test('maps a line of the generated script to the line of the original file', async () => {
   const { services, prepareTrack } = createTrackWorkspace()
   // The shift removes the first cue from the script.
-  const track = await prepareTrack(createSrt('One', 'Two', 'Three'), { offsetMs: -2000 })
+  const track = await prepareTrack(createSrtCues('One', 'Two', 'Three'), { offsetMs: -2000 })
   const scriptLines = (await services.fileStore.readText(track.assUri)).split('\n')
   const lineNumber = scriptLines.findIndex((line) => line.endsWith('Three')) + 1
 
@@ -31,7 +31,7 @@ test('maps a line of the generated script to the line of the original file', asy
 })
 
 test('reports a line past the end of the script for the whole file', async () => {
-  const problem = await findFailure(createSrt('One'), 'Error in subtitle file at line 900')
+  const problem = await findFailure(createSrtCues('One'), 'Error in subtitle file at line 900')
 
   expect(problem).toMatchObject({ code: 'rejected_line', cueIndex: null, lineNumber: 1 })
 })
@@ -39,7 +39,7 @@ test('reports a line past the end of the script for the whole file', async () =>
 test('maps a missing glyph to the line that has the character', async () => {
   const logLine = `${NO_FALLBACK} 0x4F60 for font: (Inter, 400, 0)`
 
-  expect(await findFailure(createSrt('One', 'Two\nSay 你好'), logLine)).toMatchObject({
+  expect(await findFailure(createSrtCues('One', 'Two\nSay 你好'), logLine)).toMatchObject({
     code: 'missing_glyph',
     severity: 'error',
     lineNumber: 8,
@@ -48,8 +48,8 @@ test('maps a missing glyph to the line that has the character', async () => {
 })
 
 test.each([
-  ['Style line', createAss('Hello', { fontName: 'Ghost' }), 7],
-  ['override tag', createAss('{\\fnGhost}Hello'), 11],
+  ['Style line', createStyledAss('Hello', { fontName: 'Ghost' }), 7],
+  ['override tag', createStyledAss('{\\fnGhost}Hello'), 11],
 ])('maps a font that did not load to its %s', async (_description, subtitleText, lineNumber) => {
   const problem = await findFailure(subtitleText, `${NO_FALLBACK} 0x0 for font: (Ghost, 700, 0)`)
 
@@ -59,7 +59,7 @@ test.each([
 test('maps an unknown style to the first Dialogue line that uses it', async () => {
   const logLine = `${LIBASS_PREFIX}[0x1]: Warning: no style named 'Default' found, using 'Default'`
 
-  expect(await findFailure(createAss('Hello'), logLine)).toMatchObject({
+  expect(await findFailure(createStyledAss('Hello'), logLine)).toMatchObject({
     code: 'unknown_style',
     lineNumber: 11,
   })
@@ -71,5 +71,5 @@ test.each([
   '    title           : Error in subtitle file at line 3',
   "Input #0, matroska,webm, from 'Error in subtitle file at line 3.mkv':",
 ])('finds no failure in %j', async (logLine) => {
-  expect(await findFailure(createSrt('One'), logLine)).toBeNull()
+  expect(await findFailure(createSrtCues('One'), logLine)).toBeNull()
 })

@@ -2,7 +2,7 @@ import { DEFAULT_FONT_FAMILY } from '../fonts'
 import type { MediaInput } from '../media'
 import type { Cue, SubtitleDocument, SubtitleProblem } from '../subtitles'
 import { createScheduler } from '../subtitles/scheduler'
-import { createAssBuilder } from './ass-builder'
+import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import { normalizeFontName } from './ass-syntax'
 import type { CueLayout } from './font-runs'
 import { createLineProblem } from './line-problems'
@@ -67,7 +67,7 @@ export async function findFontProblems(
     )
   }
 
-  await createScheduler({ signal }).forEach(document.cues, { endProgress: 1 }, (cue) => {
+  await createScheduler({ signal }).forEach(document.cues, CUE_LOOP_OPTIONS, (cue) => {
     const { fields, sourceLine } = builder.getCueStyle(cue)
     if (sourceLine) checkFont(fields.Fontname, { cueIndex: null, sourceLines: [sourceLine] })
     if (builder.isPlainCue(cue)) return

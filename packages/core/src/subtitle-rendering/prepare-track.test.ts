@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { createAss, createSrt } from '../../../../test/support/subtitle-texts'
+import { createSrtCues, createStyledAss } from '../../../../test/support/subtitle-texts'
 import { createTrackWorkspace } from '../../../../test/support/subtitle-tracks'
 
 async function buildScript(subtitleText, options?) {
@@ -13,7 +13,7 @@ async function buildDialogueLines(subtitleText, options?) {
 }
 
 test('writes the fields of a reordered ASS file in the standard order', async () => {
-  const subtitleText = createAss('').replace(
+  const subtitleText = createStyledAss('').replace(
     /Format: Layer[^]*/,
     'Format: Style, End, Start, MarginV, Layer, Text\nDialogue: *default,0:00:02.00,0:00:01.00,30,5,a, b',
   )
@@ -26,7 +26,7 @@ test('writes the fields of a reordered ASS file in the standard order', async ()
 test('keeps the script info of an ASS file', async () => {
   const infoLines = 'WrapStyle: 2\nYCbCr Matrix: TV.709\nPlayResX: 1280'
 
-  const script = await buildScript(createAss('Hello').replace('PlayResX: 1280', infoLines))
+  const script = await buildScript(createStyledAss('Hello').replace('PlayResX: 1280', infoLines))
 
   expect(script).toContain(infoLines)
   expect(script).not.toContain('YCbCr Matrix: None')
@@ -35,11 +35,11 @@ test('keeps the script info of an ASS file', async () => {
 test('leaves the text of a typeset cue unchanged', async () => {
   const text = `{\\k20\\t(0,500,\\fs80)}${'字'.repeat(60)}{\\p1}m 0 0 l 9 9{\\p0}`
 
-  expect(await buildScript(createAss(text))).toContain(`,,${text}\n`)
+  expect(await buildScript(createStyledAss(text))).toContain(`,,${text}\n`)
 })
 
 test('drops a cue that a shift moves wholly before the start', async () => {
-  expect(await buildDialogueLines(createSrt('One', 'Two'), { offsetMs: -2000 })).toEqual([
+  expect(await buildDialogueLines(createSrtCues('One', 'Two'), { offsetMs: -2000 })).toEqual([
     'Dialogue: 0,0:00:00.00,0:00:02.00,Default,,0,0,0,,Two',
   ])
 })
@@ -48,19 +48,19 @@ test.each([
   ['Chinese', ['直到日落', '我们出发'], 'Noto Sans SC'],
   ['Japanese', ['直前', '直して', '山に行く'], 'Noto Sans JP'],
 ])('draws the ideographs of a %s file in its own forms', async (_language, cueTexts, family) => {
-  const [firstLine] = await buildDialogueLines(createSrt(...cueTexts))
+  const [firstLine] = await buildDialogueLines(createSrtCues(...cueTexts))
 
   expect(firstLine).toContain(`\\fn${family}`)
 })
 
 test('draws a whole Greek word in one font when the style’s font has only π', async () => {
-  const [line] = await buildDialogueLines(createSrt('πάμε'), { style: { fontFamily: 'Lora' } })
+  const [line] = await buildDialogueLines(createSrtCues('πάμε'), { style: { fontFamily: 'Lora' } })
 
   expect(line).toMatch(/\\fnInter[^}]*\}πάμε$/)
 })
 
 test('uses the default font in place of one that was deleted', async () => {
-  const script = await buildScript(createSrt('One'), { style: { fontFamily: 'Deleted' } })
+  const script = await buildScript(createSrtCues('One'), { style: { fontFamily: 'Deleted' } })
 
   expect(script).toContain('Style: Default,Inter,')
 })

@@ -1,6 +1,6 @@
 import type { FrameSize, MediaInput } from '../media'
 import { createScheduler } from '../subtitles/scheduler'
-import { createAssBuilder } from './ass-builder'
+import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import type { ScriptStyle } from './script-header'
 import { getSourceMapUri, type SourceMapEntry } from './source-map'
 import type { SubtitleStyle } from './subtitle-style'
@@ -59,7 +59,7 @@ export async function prepareSubtitleTrack(
       : [],
   )
   const usedFamilies = new Set<string>()
-  await createScheduler().forEach(document.cues, { endProgress: 1 }, (cue) => {
+  await createScheduler().forEach(document.cues, CUE_LOOP_OPTIONS, (cue) => {
     if (cue.endMs + offsetMs <= 0) return
     const layout = builder.layOutCue(cue)
     const lineNumber = builder.firstDialogueLineNumber + dialogueLines.length

@@ -100,7 +100,7 @@ export function createPreviewRenderer(services: PreviewServices, source: Preview
 
       imageCount += 1
       const imageUri = getImageUri(imageCount)
-      const input = ['-f', 'mjpeg', '-i', await encoder.resolvePath(frameUri)]
+      const input = ['-f', 'jpeg_pipe', '-i', await encoder.resolvePath(frameUri)]
       await Promise.all([
         drawScript(builder.formatScript(dialogueLines), input, timeMs, imageUri),
         fileStore.delete(getImageUri(imageCount - KEPT_IMAGE_COUNT)),

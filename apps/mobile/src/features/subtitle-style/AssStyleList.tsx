@@ -14,7 +14,7 @@ export function AssStyleList({ assStyles }: { assStyles: readonly AssStyle[] }) 
       <Notice
         tone="secondary"
         title="Styles come from the file"
-        message="An ASS file sets its own fonts, colours and positions. Step through the cues to check them."
+        message="An ASS file sets its own fonts, colours and positions."
       />
       <SectionLabel label="Styles" detail={String(assStyles.length)} />
       <RowGroup>

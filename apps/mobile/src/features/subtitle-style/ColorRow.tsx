@@ -73,11 +73,11 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingVertical: spacing.sm },
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 12 },
   currentColor: { ...circle, width: 16, height: 16 },
   swatches: {
     flexDirection: 'row',

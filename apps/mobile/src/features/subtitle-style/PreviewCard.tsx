@@ -7,12 +7,13 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { TextButton } from '@/components/TextButton'
 import { useServices } from '@/stores/stores-context'
-import { colors, contentColumn, sizes, spacing } from '@/theme/tokens'
+import { colors, contentColumn, radii, sizes, spacing } from '@/theme/tokens'
 import type { PreviewState } from './use-subtitle-preview'
 
 const MAX_WINDOW_FRACTION = 0.39
 /** Leaves room for the focused field between the preview and the keyboard. */
 const MAX_WINDOW_FRACTION_WITH_KEYBOARD = 0.17
+const CARD_BORDER_WIDTH = 1
 const MIN_PICTURE_HEIGHT = 96
 
 interface PreviewCardProps {
@@ -30,12 +31,19 @@ export function PreviewCard({ preview, frameSize, cueText, toolbar }: PreviewCar
   const window = useWindowDimensions()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
 
-  const width = Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.screen
+  const width =
+    Math.min(window.width, sizes.maxContentWidth) - 2 * (spacing.screen + CARD_BORDER_WIDTH)
   const maxHeight = isKeyboardVisible
     ? window.height * MAX_WINDOW_FRACTION_WITH_KEYBOARD
     : window.height * MAX_WINDOW_FRACTION - (toolbar ? sizes.touchTarget : 0)
   const fullHeight = (width * frameSize.height) / frameSize.width
   const height = Math.max(MIN_PICTURE_HEIGHT, Math.min(fullHeight, maxHeight))
+  // A picture that is narrower than the card gets a margin and corners of its own.
+  const insetHeight = height - 2 * spacing.sm
+  const insetSize = {
+    width: (insetHeight * frameSize.width) / frameSize.height,
+    height: insetHeight,
+  }
 
   return (
     <View style={styles.column}>
@@ -48,7 +56,10 @@ export function PreviewCard({ preview, frameSize, cueText, toolbar }: PreviewCar
               source={{ uri: fileStore.getViewUri(preview.imageUri) }}
               cachePolicy="none"
               contentFit="contain"
-              style={[StyleSheet.absoluteFill, preview.isLoading && styles.outdated]}
+              style={[
+                height < fullHeight ? { ...styles.inset, ...insetSize } : StyleSheet.absoluteFill,
+                preview.isLoading && styles.outdated,
+              ]}
             />
           )}
           {preview.isLoading && (
@@ -71,6 +82,7 @@ export function PreviewCard({ preview, frameSize, cueText, toolbar }: PreviewCar
 
 const styles = StyleSheet.create({
   column: { ...contentColumn, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
-  picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.black },
+  picture: { alignItems: 'center', justifyContent: 'center' },
+  inset: { position: 'absolute', borderRadius: radii.thumbnail },
   outdated: { opacity: 0.6 },
 })

@@ -73,10 +73,10 @@ export function SliderRow({ label, value, range: { min, max }, unit, onChange }:
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { minWidth: LABEL_WIDTH },
-  stackedLabel: { flex: 1 },
+  container: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  label: { minWidth: LABEL_WIDTH, paddingVertical: 12 },
+  stackedLabel: { flex: 1, paddingVertical: 12 },
   slider: { flex: 1, height: sizes.touchTarget },
   stackedSlider: { height: sizes.touchTarget },
   input: { textAlign: 'right', fontVariant: ['tabular-nums'] },

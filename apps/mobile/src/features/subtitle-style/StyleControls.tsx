@@ -60,7 +60,7 @@ export function StyleControls({ style, onChange }: StyleControlsProps) {
           onPress={openFontSheet}
         />
         <View style={styles.positionRow}>
-          <AppText>Position</AppText>
+          <AppText style={styles.positionLabel}>Position</AppText>
           <View role="radiogroup" aria-label="Position" style={styles.positions}>
             {POSITIONS.map(({ position, label }) => (
               <Chip
@@ -133,5 +133,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  positionLabel: { paddingVertical: 6 },
   positions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
 })

@@ -1,4 +1,4 @@
-import { parseSubtitle } from '@subweld/core/subtitles'
+import { parseSubtitle, type SubtitleProblem } from '@subweld/core/subtitles'
 
 /** The first Dialogue line after this header is line 11. */
 export const ASS_HEADER = `[Script Info]
@@ -44,6 +44,6 @@ export function parseSubtitleText(text: string, options = {}) {
 }
 
 /** Returns the parts of a problem's line that are marked. */
-export function getMarkedTexts({ lineText, ranges }) {
+export function getMarkedTexts({ lineText, ranges }: SubtitleProblem) {
   return ranges.map(({ start, end }) => lineText.slice(start, end))
 }

@@ -1,17 +1,8 @@
+import { createSrt } from '../../../test/support/subtitle-builders'
+import { pickBurnInputs } from '../../harness/app-steps'
 import type { Scenario } from '../scenario'
 
 const LONG_NAME = 'Dolomites – the long way over the pass, second edit (final) 山の旅'
-
-function createSrt(texts: readonly string[]): string {
-  const formatTime = (timeMs: number) =>
-    new Date(timeMs).toISOString().slice(11, 23).replace('.', ',')
-  return texts
-    .map((text, index) => {
-      const times = [index * 100, index * 100 + 100].map(formatTime).join(' --> ')
-      return `${index + 1}\n${times}\n${text}\n`
-    })
-    .join('\n')
-}
 
 const ASS_WITH_FAULTS = `[Script Info]
 ScriptType: v4.00+
@@ -70,20 +61,17 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'errors',
-    async run({ open, tap, chooseFiles, waitForText, capture, page }) {
+    async run(session) {
+      const { open, tap, waitForText, capture, page } = session
       await open()
-      await tap('Burn subtitles')
-      await tap('Pick video')
-      await tap('Files')
-      await chooseFiles('dolomites.mp4')
-      await tap('Pick subtitles')
-      await chooseFiles('broken.srt')
+      await pickBurnInputs(session, 'dolomites.mp4', 'broken.srt')
+      await waitForText('1280 × 720')
       await waitForText('Fix 2 errors to continue')
       await capture('blocked')
       await page.getByRole('button', { name: /View all/ }).click()
       await waitForText('Subtitle errors')
       await capture('errors')
-      await tap('Fix all (1)')
+      await tap('Fix it')
       await waitForText('Corrected')
       await capture('errors-fixed')
       await page.getByRole('button', { name: 'Edit line' }).first().click()
@@ -94,7 +82,7 @@ export const scenarios: Scenario[] = [
       await capture('editor-error')
       await lineField.fill('00:00:22,000 --> 00:00:24,500')
       await tap('Save')
-      await waitForText('Undo all')
+      await waitForText('Corrections 2')
       await capture('errors-resolved')
       await tap('Done')
       await capture('corrected')
@@ -123,10 +111,11 @@ export const scenarios: Scenario[] = [
       await tap('Pick video')
       await tap('Files')
       await chooseFiles({ name: `${LONG_NAME}.mp4`, copyOf: 'lagoon.mp4' })
+      await waitForText('720 × 1280')
       await tap('Replace subtitle')
       const frenchSrt = createSrt(['Le café était déjà fermé.', 'Nous sommes partis à la nuit.'])
       await chooseFiles({ name: `${LONG_NAME}.srt`, content: Buffer.from(frenchSrt, 'latin1') })
-      await waitForText('Unreadable text')
+      await waitForText('isn’t saved as UTF-8')
       await capture('bad-encoding')
       await tap('Choose encoding')
       await capture('encoding')
@@ -137,14 +126,11 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'ass',
-    async run({ open, tap, chooseFiles, waitForText, capture, page }) {
+    async run(session) {
+      const { open, tap, chooseFiles, waitForText, capture, page } = session
       await open()
-      await tap('Burn subtitles')
-      await tap('Pick video')
-      await tap('Files')
-      await chooseFiles('dolomites.mp4')
-      await tap('Pick subtitles')
-      await chooseFiles('styled.ass')
+      await pickBurnInputs(session, 'dolomites.mp4', 'styled.ass')
+      await waitForText('1280 × 720')
       await waitForText('Styles come from the file')
       await capture('ass')
       await tap('Change subtitles')
@@ -170,6 +156,9 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: /View all/ }).click()
       await waitForText('Fix all (50,000)')
       await capture('many-problems')
+      await tap('Fix all (50,000)')
+      await waitForText('Undo all')
+      await capture('many-corrections')
     },
   },
   {
@@ -178,11 +167,11 @@ export const scenarios: Scenario[] = [
       const problem = {
         cueIndex: 3,
         lineNumber: 11,
-        lineText: 'The lake is called ᎠᎼᎩ here.',
-        code: 'missing_glyph' as const,
+        lineText: 'By noon the valley was far below us.',
+        code: 'rejected_line' as const,
         severity: 'error' as const,
-        explanation: 'No font can draw the words of this cue. Import a font for its language.',
-        ranges: [{ start: 19, end: 22 }],
+        explanation: 'The engine could not read this line.',
+        ranges: [],
       }
       await seedJobs([
         { status: 'failed', errorKind: 'subtitle', subtitleChanges: { problems: [problem] } },

@@ -5,11 +5,11 @@ import { selectAudioTrack, type MediaInput } from '@subweld/core/media'
 import type { Services, VideoSource } from '@subweld/core/services'
 import type { SubtitleStyle } from '@subweld/core/subtitle-rendering'
 import {
-  addReplacements,
   changeEncoding,
   fixAllProblems,
   loadSubtitle,
   removeCorrection,
+  replaceLines,
   reviseSubtitle,
   type LineReplacement,
   type SubtitleCorrection,
@@ -171,7 +171,7 @@ export function createBurnDraftStore(
             ({ lineNumber, code }) => lineNumber === problem.lineNumber && code === problem.code,
           )
           const fix = (currentProblem && document.fixes.get(currentProblem)) ?? []
-          return reviseSubtitle(document, addReplacements(document, fix), options)
+          return replaceLines(document, fix, options)
         }),
 
       fixAllProblems: () => reviseDocument(fixAllProblems),
@@ -179,8 +179,7 @@ export function createBurnDraftStore(
       async editLines(replacements, findError) {
         let error: SubtitleProblem | undefined
         await reviseDocument(async (document, options) => {
-          const edits = addReplacements(document, replacements)
-          const result = await reviseSubtitle(document, edits, options)
+          const result = await replaceLines(document, replacements, options)
           error = findError(result)
           return error ? document : result
         })

@@ -39,10 +39,10 @@ export async function parseAss(
   const cues: Cue[] = []
   let cueCount = 0
   for (const section of sections) {
-    const dialogueEntries = section.entries.filter(({ line, key }) =>
-      section.name === 'events'
-        ? !IGNORED_EVENT_KEYS.includes(key) && !isCommentLine(line)
-        : key === 'dialogue',
+    const dialogueEntries = section.entries.filter(
+      ({ line, key }) =>
+        key === 'dialogue' ||
+        (section.name === 'events' && !IGNORED_EVENT_KEYS.includes(key) && !isCommentLine(line)),
     )
     const [firstEntry] = dialogueEntries
     if (!firstEntry) continue

@@ -89,7 +89,7 @@ export function checkRequiredSections(
     return false
   }
 
-  const headings = missingSections.map(({ heading }) => heading).join(' or ')
+  const headings = missingSections.map(({ heading }) => heading).join(' section and no ')
   const [firstLine] = lines
   const lacksOnlyScriptInfo = missingSections.length === 1 && firstMissing.name === 'script info'
   problemList.addForFile(lines, {

@@ -8,7 +8,10 @@ const ASS_DRAWING = /\\p[1-9][^{}\\]*(?:\\[^{}\\]*)*\}[^{]*/g
 const ASS_OVERRIDE_BLOCK = /\{[^{}]*\}/g
 
 /** Returns the words of a cue without markup. Lines are joined with "\n". */
-export function getCuePlainText({ format }: Pick<SubtitleDocument, 'format'>, cue: Cue): string {
+export function getCuePlainText(
+  { format }: Pick<SubtitleDocument, 'format'>,
+  cue: Pick<Cue, 'text'>,
+): string {
   if (format === 'srt') {
     return decodeHTMLStrict(cue.text.replace(SRT_LINE_BREAK, '\n').replace(SRT_MARKUP, '')).trim()
   }

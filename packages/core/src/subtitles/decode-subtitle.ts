@@ -1,15 +1,17 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js'
 import { analyse } from 'chardet'
+import { getEncodingSample } from './encoding-sample'
 import type { Scheduler } from './scheduler'
 import type { SourceLine, SubtitleSource } from './subtitle-document'
 
 export const UNKNOWN_ENCODING = 'unknown'
 
 const AUTOMATIC_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'gb18030']
-/** Above this chardet confidence, another encoding rules out GB18030. */
+/** chardet scores ten Chinese characters or fewer too low to rank GB18030 first. */
+const MAX_SHORT_SAMPLE_BYTES = 22
+/** Above this chardet confidence, another encoding rules out GB18030 even in a short sample. */
 const MAX_RIVAL_CONFIDENCE = 30
 const CHUNK_SIZE_BYTES = 32 * 1024
-const SAMPLE_SIZE_BYTES = 4 * 1024
 /** CR CR LF is one break: it results from writing CR LF in text mode on Windows. */
 const LINE_BREAK = /\r?\r?\n|\r/
 
@@ -37,19 +39,14 @@ export async function decodeSubtitle(
   }
 }
 
-/** Returns a short run of bytes around the first one that is not ASCII, from a line's start. */
-export function getEncodingSample(bytes: Uint8Array): Uint8Array {
-  const firstNonAsciiIndex = bytes.findIndex((byte) => byte >= 0x80)
-  const searchStart = firstNonAsciiIndex - SAMPLE_SIZE_BYTES / 4
-  const start =
-    searchStart > 0 ? Math.min(bytes.indexOf(0x0a, searchStart) + 1, firstNonAsciiIndex) : 0
-  return bytes.subarray(start, start + SAMPLE_SIZE_BYTES)
-}
-
 /** Big5, Shift-JIS, EUC-KR and Windows-1252 text is often valid GB18030, with another meaning. */
 function isUnlikelyGb18030(bytes: Uint8Array): boolean {
-  const [best] = analyse(getEncodingSample(bytes))
-  return best !== undefined && best.name !== 'GB18030' && best.confidence > MAX_RIVAL_CONFIDENCE
+  const sample = getEncodingSample(bytes)
+  const matches = analyse(sample)
+  const [best] = matches
+  const confidence = matches.find(({ name }) => name === 'GB18030')?.confidence ?? 0
+  if (best === undefined || best.confidence <= confidence) return false
+  return best.confidence > MAX_RIVAL_CONFIDENCE || sample.length > MAX_SHORT_SAMPLE_BYTES
 }
 
 /** Resolves to null when the text holds NUL or, with `fatal`, when a byte is invalid. */

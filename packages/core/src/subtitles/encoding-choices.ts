@@ -1,7 +1,11 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js'
 import { analyse } from 'chardet'
-import { getEncodingSample, UNKNOWN_ENCODING } from './decode-subtitle'
+import { getCuePlainText } from './cue-text'
+import { UNKNOWN_ENCODING } from './decode-subtitle'
+import { getEncodingSample } from './encoding-sample'
 import type { SubtitleDocument } from './subtitle-document'
+
+const MAX_SAMPLE_TEXT_LENGTH = 100
 
 export interface EncodingChoice {
   /** A WHATWG encoding label. */
@@ -12,7 +16,7 @@ export interface EncodingChoice {
   sampleText: string
 }
 
-/** `chardetNames` are the names under which chardet reports an encoding, besides its label. */
+/** `chardetName` is the ISO subset that chardet reports for text in that encoding. */
 const ENCODINGS = [
   { encoding: 'utf-8', name: 'UTF-8', description: 'Unicode' },
   {
@@ -71,30 +75,26 @@ export function canChooseEncoding({ source }: SubtitleDocument): boolean {
 }
 
 /** Lists the common encodings: the current one first, then the likeliest. */
-export function listEncodingChoices({ source, format }: SubtitleDocument): EncodingChoice[] {
+export function listEncodingChoices(document: SubtitleDocument): EncodingChoice[] {
+  const { source, cues } = document
   const sample = getEncodingSample(source.bytes)
   const matches = analyse(sample)
 
   return ENCODINGS.map(({ encoding, description, chardetName }) => {
     const text = new TextDecoder(encoding).decode(sample, { stream: true })
     const match = matches.find(({ name }) => [encoding, chardetName].includes(name.toLowerCase()))
-    // Every encoding that reads the sample without loss ranks above those that do not.
-    const lossPenalty = /[\uFFFD\u0080-\u009F]/.test(text) && encoding !== 'utf-8' ? 100 : 0
+    // A lossy encoding ranks last, except UTF-8: chardet recognises it despite a damaged byte.
+    const lossPenalty =
+      /[\uFFFD\u0080-\u009F]/.test(text) && !(encoding === 'utf-8' && match) ? 100 : 0
     const score = encoding === source.encoding ? Infinity : (match?.confidence ?? 0) - lossPenalty
-    return { score, choice: { encoding, description, sampleText: findSampleText(text, format) } }
+    // An ASCII file has an empty sample, and reads the same in every encoding.
+    const sampleCueText = text.split('\n')[0] || (cues[0]?.text ?? '')
+    const sampleText = getCuePlainText(document, { text: sampleCueText }).slice(
+      0,
+      MAX_SAMPLE_TEXT_LENGTH,
+    )
+    return { score, choice: { encoding, description, sampleText } }
   })
     .sort((first, second) => second.score - first.score)
     .map(({ choice }) => choice)
-}
-
-function findSampleText(text: string, format: SubtitleDocument['format']): string {
-  const lines = text.split(/[\r\n]+/)
-  const cueTexts =
-    format === 'ass'
-      ? lines
-          .filter((line) => line.startsWith('Dialogue:'))
-          .map((line) => line.replace(/^(?:[^,]*,){9}|\{[^{}]*\}/g, '').replace(/\\N/g, ' '))
-      : lines.filter((line) => !/^[\d\s:,.>-]*$/.test(line))
-  const nonAsciiText = [...cueTexts, ...lines].find((line) => /[^\t -~]/.test(line))
-  return (nonAsciiText ?? cueTexts[0] ?? '').trim()
 }

@@ -2,7 +2,6 @@ export { isInsideVideo } from './cue-checks'
 export * from './cue-text'
 export * from './encoding-choices'
 export {
-  addReplacements,
   createReplacements,
   listCorrections,
   removeCorrection,

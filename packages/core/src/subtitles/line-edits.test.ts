@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest'
 import {
-  addReplacements,
   createReplacements,
   fixAllProblems,
   listCorrections,
   removeCorrection,
+  replaceLines,
   reviseSubtitle,
   serializeSubtitle,
 } from '.'
@@ -15,7 +15,7 @@ const SRT_WITHOUT_NUMBERS = VALID_SRT.replace(/^\d\n/gm, '')
 
 function editFirstCue(document, text) {
   const replacements = createReplacements(document.cues[0].textLines, text)
-  return reviseSubtitle(document, addReplacements(document, replacements))
+  return replaceLines(document, replacements)
 }
 
 test('line numbers still name the original file after lines are inserted', async () => {

@@ -1,3 +1,4 @@
+import type { Scheduler } from './scheduler'
 import type { LineEdits, LineReplacement, SourceLine, SubtitleDocument } from './subtitle-document'
 
 /** The edits to one cue or header line, as the user reviews and undoes them. */
@@ -8,42 +9,43 @@ export interface SubtitleCorrection {
   correctedLines: SourceLine[]
 }
 
-export function applyLineEdits(
+export async function applyLineEdits(
   originalLines: readonly SourceLine[],
   edits: LineEdits,
-): readonly SourceLine[] {
+  scheduler: Scheduler,
+): Promise<readonly SourceLine[]> {
   if (edits.size === 0) return originalLines
   const lines: SourceLine[] = []
-  for (const line of originalLines) {
+  await scheduler.forEach(originalLines, { endProgress: 0.15 }, (line) => {
     const texts = edits.get(line.lineNumber)
     if (!texts) lines.push(line)
     else for (const text of texts) lines.push({ lineNumber: line.lineNumber, text })
-  }
+  })
   return lines
 }
 
 /** Returns the document's edits with `replacements` added. For one line, the first one wins. */
-export function addReplacements(
+export async function addReplacements(
   document: SubtitleDocument,
   replacements: readonly LineReplacement[],
-): LineEdits {
+  scheduler: Scheduler,
+): Promise<LineEdits> {
   const textsByLine = new Map<SourceLine, readonly string[]>()
   const changedTexts = new Map<number, string[]>()
-  for (const { line, texts } of replacements) {
+  await scheduler.forEach(replacements, { endProgress: 0.02 }, ({ line, texts }) => {
     if (!textsByLine.has(line)) textsByLine.set(line, texts)
     changedTexts.set(line.lineNumber, [])
-  }
-  for (const line of document.lines) {
+  })
+  await scheduler.forEach(document.lines, { endProgress: 0.08 }, (line) => {
     changedTexts.get(line.lineNumber)?.push(...(textsByLine.get(line) ?? [line.text]))
-  }
+  })
 
   const edits = new Map(document.edits)
-  for (const [lineNumber, texts] of changedTexts) {
-    const isOriginal =
-      texts.length === 1 && texts[0] === document.source.lines[lineNumber - 1]?.text
-    if (isOriginal) edits.delete(lineNumber)
+  await scheduler.forEach([...changedTexts], { endProgress: 0.1 }, ([lineNumber, texts]) => {
+    const originalText = document.source.lines[lineNumber - 1]?.text
+    if (texts.length === 1 && texts[0] === originalText) edits.delete(lineNumber)
     else edits.set(lineNumber, texts)
-  }
+  })
   return edits
 }
 

@@ -1,8 +1,9 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js'
 import { readFileSync } from 'node:fs'
 import { gzipSync } from 'node:zlib'
 import { afterEach, describe, expect, test, vi } from 'vitest'
 import { changeEncoding, fixAllProblems, listEncodingChoices, loadSubtitle, parseSubtitle } from '.'
-import { createSrt, parseSubtitleText } from '../../../../test/support/subtitle-builders'
+import { createAss, createSrt, parseSubtitleText } from '../../../../test/support/subtitle-builders'
 
 const FIXTURES_URL = new URL('../../../../test/fixtures/subtitles/', import.meta.url)
 
@@ -48,6 +49,16 @@ describe('loadSubtitle', () => {
 })
 
 describe('choosing an encoding', () => {
+  test.each([
+    ['windows-1251', createAss(Array(20).fill('Мы ушли до рассвета.'))],
+    ['windows-1254', createSrt(Array(20).fill('Günaydın, nasılsın? Şafaktan önce çıktık.'))],
+  ])('%s text that is also valid GB18030 is refused, and offered first', async (encoding, text) => {
+    const document = await parseBytes(createSinglebyteEncoder(encoding)(text))
+
+    expect(document.problems).toMatchObject([{ code: 'bad_encoding' }])
+    expect(listEncodingChoices(document)[0].encoding).toBe(encoding)
+  })
+
   test.each([
     ['srt_mojibake_big5.srt', 'big5'],
     ['srt_mojibake_shift_jis.srt', 'shift_jis'],

@@ -4,7 +4,13 @@ import type { PickedFile, Services } from '../services'
 import { decodeSubtitle } from './decode-subtitle'
 import { addReplacements } from './line-edits'
 import { createScheduler, type SchedulerOptions } from './scheduler'
-import type { LineEdits, SubtitleDocument, SubtitleSource, VideoTiming } from './subtitle-document'
+import type {
+  LineEdits,
+  LineReplacement,
+  SubtitleDocument,
+  SubtitleSource,
+  VideoTiming,
+} from './subtitle-document'
 import { validateSubtitle } from './validate-subtitle'
 
 const MAX_SUBTITLE_SIZE_BYTES = 64_000_000
@@ -60,6 +66,17 @@ export function reviseSubtitle(
   return validateSubtitle(document.source, edits, options, createScheduler(options))
 }
 
+/** Applies a fix or an edit, and validates the result. */
+export async function replaceLines(
+  document: SubtitleDocument,
+  replacements: readonly LineReplacement[],
+  options: ValidationOptions = {},
+): Promise<SubtitleDocument> {
+  const scheduler = createScheduler(options)
+  const edits = await addReplacements(document, replacements, scheduler)
+  return validateSubtitle(document.source, edits, options, scheduler)
+}
+
 /** Applies every fix, and then the fixes of the faults that those uncover. */
 export async function fixAllProblems(
   document: SubtitleDocument,
@@ -67,8 +84,7 @@ export async function fixAllProblems(
 ): Promise<SubtitleDocument> {
   let result = document
   for (let pass = 0; pass < MAX_FIX_PASS_COUNT && result.fixes.size > 0; pass += 1) {
-    const edits = addReplacements(result, [...result.fixes.values()].flat())
-    result = await reviseSubtitle(result, edits, options)
+    result = await replaceLines(result, [...result.fixes.values()].flat(), options)
   }
   return result
 }

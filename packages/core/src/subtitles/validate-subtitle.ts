@@ -20,7 +20,7 @@ export async function validateSubtitle(
   timing: VideoTiming,
   scheduler: Scheduler,
 ): Promise<SubtitleDocument> {
-  const lines = applyLineEdits(source.lines, edits)
+  const lines = await applyLineEdits(source.lines, edits, scheduler)
   const format = detectFormat(source.name, source.lines)
   const problemList = new ProblemList()
   const contentFault = findContentFault(lines)

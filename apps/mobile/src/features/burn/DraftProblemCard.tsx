@@ -3,7 +3,6 @@ import {
   type SubtitleDocument,
   type SubtitleProblem,
 } from '@subweld/core/subtitles'
-import Languages from 'lucide-react-native/icons/languages'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Timer from 'lucide-react-native/icons/timer'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
@@ -11,6 +10,7 @@ import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import { useServices, useStores } from '@/stores/stores-context'
 import { createProblemTarget, isEditable } from './editor-target'
+import { needsFont } from './problem-labels'
 import { ProblemCard } from './ProblemCard'
 import type { SubtitleSheet } from './SubtitleSheetHost'
 import { useImportFontAction } from './use-import-font-action'
@@ -33,7 +33,6 @@ export function DraftProblemCard({
   const { device } = useServices()
   const { burnDraft } = useStores()
   const importFontAction = useImportFontAction()
-  const needsFont = problem.code === 'missing_font' || problem.code === 'missing_glyph'
   const isOutsideVideo = problem.code === 'past_video_end' || problem.code === 'before_video_start'
 
   async function fixProblem() {
@@ -51,11 +50,10 @@ export function DraftProblemCard({
     problem.code === 'bad_encoding' &&
       canChooseEncoding(document) && {
         label: 'Choose encoding',
-        icon: Languages,
         variant: 'tinted' as const,
         onPress: () => onOpenSheet({ type: 'encoding' }),
       },
-    needsFont && importFontAction,
+    needsFont(problem) && importFontAction,
     isOutsideVideo && {
       label: 'Shift timing',
       icon: Timer,

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { spacing } from '@/theme/tokens'
 
+const NO_BREAK_SPACE = '\u00A0'
+
 interface FileSummaryProps {
   name: string
   facts: readonly string[]
@@ -20,7 +22,7 @@ export function FileSummary({ name, facts, leading, accessory }: FileSummaryProp
           {name}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {facts.join(' · ')}
+          {facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
         </AppText>
       </View>
       {accessory}

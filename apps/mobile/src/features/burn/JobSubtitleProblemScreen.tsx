@@ -7,13 +7,15 @@ import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader'
 import { screenContent, spacing } from '@/theme/tokens'
-import { formatProblemCounts, splitBySeverity } from './problem-labels'
+import { formatProblemCounts, needsFont, splitBySeverity } from './problem-labels'
 import { ProblemCard } from './ProblemCard'
+import { useImportFontAction } from './use-import-font-action'
 import { useJobSubtitleReplacement } from './use-job-subtitle-replacement'
 
 /** The line of the user's original file that made a job fail. */
 export function JobSubtitleProblemScreen({ job }: { job: Job }) {
   const { invalidDocument, isReplacing, replaceSubtitle } = useJobSubtitleReplacement(job)
+  const importFontAction = useImportFontAction()
   const header = <ScreenHeader title="Subtitle errors" />
   const file = invalidDocument ?? job.subtitle
   const { errors } = splitBySeverity(file?.problems ?? [])
@@ -49,11 +51,15 @@ export function JobSubtitleProblemScreen({ job }: { job: Job }) {
             message={
               invalidDocument
                 ? 'That file wasn’t used, and the job is unchanged. Correct it, then pick it again.'
-                : 'Correct your file and pick it again. The job then restarts with the same settings.'
+                : 'Resolve it, then pick the file again. The job restarts with the same settings.'
             }
           />
         }
-        renderItem={({ item }) => <ProblemCard problem={item} />}
+        renderItem={({ item }) => (
+          <ProblemCard problem={item}>
+            {needsFont(item) && <Button isCompact variant="secondary" {...importFontAction} />}
+          </ProblemCard>
+        )}
       />
     </Screen>
   )

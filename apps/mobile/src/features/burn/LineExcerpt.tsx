@@ -17,8 +17,8 @@ interface LineExcerptProps {
 }
 
 const CHANGE_STYLES = {
-  removed: { color: 'secondary', prefix: 'Before: ' },
-  added: { color: 'success', prefix: 'Now: ' },
+  removed: { color: 'secondary', label: 'Was' },
+  added: { color: 'success', label: 'Now' },
 } as const
 
 /** Lines of a subtitle file, beside their line numbers. */
@@ -28,14 +28,13 @@ export function LineExcerpt({ lines, markTone = 'danger' }: LineExcerptProps) {
     <View style={styles.excerpt}>
       {lines.map(({ lineNumber, text, ranges = [], change }, lineIndex) => (
         <View key={lineIndex} style={styles.line}>
-          <AppText aria-hidden variant="mono" color="secondary">
-            {lineNumber}
+          <AppText variant="mono" color="secondary">
+            {change ? CHANGE_STYLES[change].label : lineNumber}
           </AppText>
           <AppText
             variant="mono"
             color={change ? CHANGE_STYLES[change].color : 'primary'}
-            aria-label={change && CHANGE_STYLES[change].prefix + text}
-            style={[styles.text, change === 'removed' && styles.removed]}
+            style={styles.text}
           >
             {splitLineSegments(text, ranges).map((segment, segmentIndex) => (
               <Text key={segmentIndex} style={segment.isMarked && [styles.mark, markStyle]}>
@@ -57,7 +56,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.canvas,
   },
   line: { flexDirection: 'row', gap: spacing.gap },
-  text: { flex: 1 },
-  removed: { textDecorationLine: 'line-through' },
+  text: { flex: 1, minWidth: 0 },
   mark: { textDecorationLine: 'underline' },
 })

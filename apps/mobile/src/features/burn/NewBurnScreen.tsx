@@ -45,7 +45,7 @@ export function NewBurnScreen() {
       footer={
         <>
           <ValidationProgress />
-          {blockingReason && !isBusy && (
+          {blockingReason && (
             <AppText aria-live="polite" variant="detail" color="secondary" isCentered>
               {blockingReason}
             </AppText>

@@ -14,6 +14,7 @@ interface ProblemCardProps {
 
 export function ProblemCard({ problem, children }: ProblemCardProps) {
   const { lineNumber, lineText, ranges, severity } = problem
+  const label = PROBLEM_LABELS[problem.code]
   const tone = severity === 'error' ? 'danger' : 'warning'
   return (
     <Card>
@@ -26,7 +27,8 @@ export function ProblemCard({ problem, children }: ProblemCardProps) {
         <LineExcerpt lines={[{ lineNumber, text: lineText, ranges }]} markTone={tone} />
       )}
       <AppText variant="detail" color="secondary">
-        <AppText variant="detail">{PROBLEM_LABELS[problem.code]}.</AppText> {problem.explanation}
+        {label && <AppText variant="detail">{label}. </AppText>}
+        {problem.explanation}
       </AppText>
       {children}
     </Card>

@@ -1,4 +1,3 @@
-import { formatCount } from '@subweld/core/formatting'
 import {
   listCorrections,
   type SubtitleCorrection,
@@ -7,46 +6,55 @@ import {
 } from '@subweld/core/subtitles'
 import { Redirect } from 'expo-router'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { useState } from 'react'
+import { FlatList, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
-import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader'
-import { SectionLabel } from '@/components/SectionLabel'
-import { TextButton } from '@/components/TextButton'
 import { useServices, useStores } from '@/stores/stores-context'
 import { screenContent, spacing } from '@/theme/tokens'
 import { CorrectionCard } from './CorrectionCard'
 import { DraftProblemCard } from './DraftProblemCard'
-import { formatProblemCounts, splitBySeverity } from './problem-labels'
-import { RejectedSubtitleNotice } from './RejectedSubtitleNotice'
+import { splitBySeverity } from './problem-labels'
+import { ProblemSummary, type ProblemTab } from './ProblemSummary'
 import { ShareSubtitleButton } from './ShareSubtitleButton'
 import { SubtitleSheetHost, useSubtitleSheets } from './SubtitleSheetHost'
 import { ValidationProgress } from './ValidationProgress'
 
-export function SubtitleErrorsScreen() {
+export function SubtitleErrorsScreen({ initialTab }: { initialTab: ProblemTab }) {
   const document = useStore(useStores().burnDraft, (state) => state.document)
-  return document ? <ProblemList document={document} /> : <Redirect href="/burn" />
+  if (!document) return <Redirect href="/burn" />
+  return <ProblemReview document={document} initialTab={initialTab} />
 }
 
-function ProblemList({ document }: { document: SubtitleDocument }) {
+interface ProblemReviewProps {
+  document: SubtitleDocument
+  initialTab: ProblemTab
+}
+
+function ProblemReview({ document, initialTab }: ProblemReviewProps) {
   const { device } = useServices()
   const { burnDraft } = useStores()
   const isValidating = useStore(burnDraft, (state) => state.validationProgress !== null)
   const { sheet, openSheet, closeSheet, replaceSubtitle } = useSubtitleSheets()
+  const [selectedTab, setSelectedTab] = useState(initialTab)
+  // Edits from Fix all or an earlier visit. They could bury the problems that remain.
+  const [earlierEdits, setEarlierEdits] = useState(document.edits)
 
-  const { errors, warnings } = splitBySeverity(document.problems)
   const corrections = listCorrections(document)
-  // A correction takes the position of the error that it resolved.
-  const items: (SubtitleProblem | SubtitleCorrection)[] = [...errors, ...corrections]
-    .sort((first, second) => first.lineNumber - second.lineNumber)
-    .concat(warnings)
+  const hasProblems = document.problems.length > 0
+  const tab = corrections.length === 0 ? 'problems' : hasProblems ? selectedTab : 'corrections'
+  const newCorrections = corrections.filter(({ lineNumber }) => !earlierEdits.has(lineNumber))
+  const items = tab === 'corrections' ? corrections : orderItems(document.problems, newCorrections)
 
   async function fixAllProblems() {
     await burnDraft.getState().fixAllProblems()
     device.playHaptic('success')
+    const { edits, valid } = burnDraft.getState().document ?? document
+    setEarlierEdits(edits)
+    setSelectedTab(valid ? 'corrections' : 'problems')
   }
 
   return (
@@ -62,7 +70,15 @@ function ProblemList({ document }: { document: SubtitleDocument }) {
         <>
           <ValidationProgress />
           <ButtonRow>
-            <Button variant="secondary" label="Replace subtitle" onPress={replaceSubtitle} />
+            {tab === 'corrections' && corrections.length > 1 ? (
+              <Button
+                variant="secondary"
+                label="Undo all"
+                onPress={() => void burnDraft.getState().undoAllCorrections()}
+              />
+            ) : (
+              <Button variant="secondary" label="Replace subtitle" onPress={replaceSubtitle} />
+            )}
             {document.fixes.size > 0 && (
               <Button
                 icon={WandSparkles}
@@ -76,13 +92,20 @@ function ProblemList({ document }: { document: SubtitleDocument }) {
         </>
       }
     >
-      <FlatList
+      <FlatList<SubtitleProblem | SubtitleCorrection>
         data={items}
         initialNumToRender={6}
         windowSize={7}
         contentContainerStyle={styles.list}
-        keyExtractor={(item, index) => `${item.lineNumber}:${'code' in item ? index : 'edit'}`}
-        ListHeaderComponent={<Summary document={document} correctionCount={corrections.length} />}
+        keyExtractor={(_, index) => String(index)}
+        ListHeaderComponent={
+          <ProblemSummary
+            document={document}
+            correctionCount={corrections.length}
+            tab={tab}
+            onSelectTab={setSelectedTab}
+          />
+        }
         renderItem={({ item }) =>
           'code' in item ? (
             <DraftProblemCard problem={item} document={document} onOpenSheet={openSheet} />
@@ -96,42 +119,12 @@ function ProblemList({ document }: { document: SubtitleDocument }) {
   )
 }
 
-interface SummaryProps {
-  document: SubtitleDocument
-  correctionCount: number
+/** Puts errors before warnings, and each correction where the error that it resolved was. */
+function orderItems(problems: readonly SubtitleProblem[], corrections: SubtitleCorrection[]) {
+  const { errors, warnings } = splitBySeverity(problems)
+  return [...errors, ...corrections]
+    .sort((first, second) => first.lineNumber - second.lineNumber)
+    .concat(warnings)
 }
 
-function Summary({ document, correctionCount }: SummaryProps) {
-  const { burnDraft } = useStores()
-  const hasOnlyWarnings = document.valid && document.problems.length > 0
-  return (
-    <View style={styles.summary}>
-      <RejectedSubtitleNotice />
-      <Notice
-        tone={hasOnlyWarnings ? 'warning' : document.valid ? 'success' : 'danger'}
-        title={`${formatProblemCounts(document.problems)} in ${document.name}`}
-        message={
-          hasOnlyWarnings
-            ? 'Warnings don’t stop the job.'
-            : 'Fixes change Subweld’s copy, not your file.'
-        }
-      />
-      {correctionCount > 1 && (
-        <SectionLabel
-          label={formatCount(correctionCount, 'correction')}
-          accessory={
-            <TextButton
-              label="Undo all"
-              onPress={() => void burnDraft.getState().undoAllCorrections()}
-            />
-          }
-        />
-      )}
-    </View>
-  )
-}
-
-const styles = StyleSheet.create({
-  list: { ...screenContent, gap: spacing.gap },
-  summary: { gap: spacing.xs },
-})
+const styles = StyleSheet.create({ list: { ...screenContent, gap: spacing.gap } })

@@ -57,8 +57,8 @@ export function SubtitleOptions({ document, correctionCount, onOpenSheet }: Subt
           icon={CircleCheck}
           iconColor="success"
           label={formatCount(correctionCount, 'correction')}
-          value="Review or share"
-          onPress={() => router.push('/burn/errors')}
+          value="Review"
+          onPress={() => router.push({ pathname: '/burn/errors', params: { tab: 'corrections' } })}
         />
       )}
       {document.format === 'ass' && (

@@ -101,7 +101,7 @@ function SubtitleCard({ document, errorCount, onChange }: SubtitleCardProps) {
   const facts =
     cueCount > 0
       ? [format.toUpperCase(), formatCount(cueCount, 'cue'), formatEncoding(encoding)]
-      : ['No cues could be read']
+      : ['No cues read']
   return (
     <Card isFlush>
       <FileSummary
@@ -125,6 +125,6 @@ function SubtitleCard({ document, errorCount, onChange }: SubtitleCardProps) {
 }
 
 const styles = StyleSheet.create({
-  slot: { minHeight: 110 },
+  slot: { flexGrow: 1, minHeight: 100, maxHeight: 220 },
   iconTile: { padding: 10, borderRadius: radii.control, backgroundColor: colors.raised },
 })

@@ -2,7 +2,7 @@ import { formatClockTime, formatFileSize, formatFrameSize } from '@subweld/core/
 import type { MediaInput } from '@subweld/core/media'
 import Film from 'lucide-react-native/icons/film'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 import { AccessDeniedNotice } from '@/components/AccessDeniedNotice'
 import { Card } from '@/components/Card'
@@ -16,6 +16,8 @@ import { VideoSourceSheet } from '@/components/VideoSourceSheet'
 import type { VideoPickResult } from '@/stores/pick-videos'
 import { useStores } from '@/stores/stores-context'
 import { FileSummary } from './FileSummary'
+
+const MIN_WIDTH_FOR_THUMBNAIL = 350
 
 /** `isCompact` shrinks the video to a row, to leave room for a subtitle error. */
 export function VideoSection({ isCompact }: { isCompact: boolean }) {
@@ -36,9 +38,7 @@ export function VideoSection({ isCompact }: { isCompact: boolean }) {
           icon={Film}
           label={isPicking ? 'Getting your video…' : 'Pick video'}
           description={
-            isPicking
-              ? 'A long video, or one stored in the cloud, can take a while.'
-              : 'From your photo library or files'
+            isPicking ? 'Long or cloud videos can take a while' : 'From your photo library or files'
           }
           isBusy={isPicking}
           onPress={() => setIsSheetOpen(true)}
@@ -72,6 +72,8 @@ interface VideoCardProps {
 }
 
 function VideoCard({ video, isCompact, onChange }: VideoCardProps) {
+  const { width, fontScale } = useWindowDimensions()
+  const hasRoomForThumbnail = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL
   const picture = { uri: video.thumbnailUri, durationMs: video.durationMs }
   const facts = [formatFrameSize(video), formatFileSize(video.sizeBytes)]
   return (
@@ -79,8 +81,10 @@ function VideoCard({ video, isCompact, onChange }: VideoCardProps) {
       {!isCompact && <VideoPoster {...picture} frameSize={video} />}
       <FileSummary
         name={video.name}
-        facts={isCompact ? facts : [formatClockTime(video.durationMs), ...facts]}
-        leading={isCompact && <Thumbnail {...picture} />}
+        facts={
+          isCompact && hasRoomForThumbnail ? facts : [formatClockTime(video.durationMs), ...facts]
+        }
+        leading={isCompact && hasRoomForThumbnail && <Thumbnail {...picture} />}
         accessory={
           <TextButton label="Change" accessibilityLabel="Change video" onPress={onChange} />
         }
@@ -89,4 +93,4 @@ function VideoCard({ video, isCompact, onChange }: VideoCardProps) {
   )
 }
 
-const styles = StyleSheet.create({ slot: { minHeight: 200 } })
+const styles = StyleSheet.create({ slot: { flexGrow: 2, minHeight: 140, maxHeight: 340 } })

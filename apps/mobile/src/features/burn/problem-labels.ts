@@ -1,21 +1,15 @@
 import { formatCount } from '@subweld/core/formatting'
 import type { SubtitleProblem } from '@subweld/core/subtitles'
 
-export const PROBLEM_LABELS: Record<SubtitleProblem['code'], string> = {
+/** Names the kind of fault, where the explanation covers only its detail. */
+export const PROBLEM_LABELS: Partial<Record<SubtitleProblem['code'], string>> = {
   bad_timestamp: 'Bad timestamp',
-  end_before_start: 'Times reversed',
-  missing_index: 'Missing number',
-  empty_text: 'No text',
-  overlap_warning: 'Overlap',
-  bad_section: 'Bad section',
   bad_dialogue_fields: 'Bad Dialogue line',
   unknown_style: 'Unknown style',
-  bad_encoding: 'Unreadable text',
-  past_video_end: 'Past the end',
-  before_video_start: 'Before the start',
-  missing_font: 'Missing font',
-  missing_glyph: 'Missing character',
-  rejected_line: 'Rejected line',
+}
+
+export function needsFont({ code }: SubtitleProblem): boolean {
+  return code === 'missing_font' || code === 'missing_glyph'
 }
 
 export function splitBySeverity(problems: readonly SubtitleProblem[]) {

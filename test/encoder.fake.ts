@@ -10,7 +10,7 @@ type ScriptStep =
   /** Pauses until the promise settles or the command is cancelled. */
   | { waitFor: Promise<unknown> }
 
-export interface EncoderScript {
+interface EncoderScript {
   steps?: ScriptStep[]
   /** `delegate` runs the real command, `interrupted` is a kill by the OS. Default: `delegate`. */
   ending?: 'delegate' | 'failed' | 'interrupted' | 'waitUntilCancelled'
@@ -146,5 +146,3 @@ export function createFakeEngine(createDelegate: () => Encoder) {
     },
   }
 }
-
-export type FakeEngine = ReturnType<typeof createFakeEngine>

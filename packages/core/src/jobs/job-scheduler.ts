@@ -99,6 +99,7 @@ export function createJobScheduler(
     await backgroundSession.start(runningJob.name)
 
     const job = await executeRun(runningJob, run)
+    // From here on, the run's late reports are ignored.
     run.abortController.abort()
     await run.log.save()
     await storeFinishedJob(context, job)

@@ -28,7 +28,7 @@ export interface CueLayout {
   fontNames: readonly string[]
   /** Characters that no font has. `text` has a box for each letter, and omits the others. */
   missingCharacters: readonly string[]
-  /** True when no font has half or more of the letters. */
+  /** True when half or more of the letters are in no font. */
   isUnreadable: boolean
   hasVisibleText: boolean
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import path from 'node:path'
 import { prepareDeviceDirectory } from './host/server/device-directory'
 import { findFfmpegProblem } from './host/server/ffmpeg-check'
@@ -5,11 +6,15 @@ import { startHostServer } from './host/server/host-server'
 import { buildBundle, startMetro } from './host/server/metro'
 
 const DATA_DIRECTORY = path.resolve(process.env.DATA_DIRECTORY || path.join(__dirname, '.data'))
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP']
 
 async function startPreview(): Promise<void> {
   const ffmpegProblem = findFfmpegProblem()
   if (ffmpegProblem) throw new Error(ffmpegProblem)
 
+  // Until the servers are up there is nothing to close, apart from Metro, which ends on exit.
+  const exitAtOnce = () => process.exit(0)
+  STOP_SIGNALS.forEach((signal) => process.on(signal, exitAtOnce))
   const entitlementServer = await startEntitlementServer()
   console.log('Building the app and the sample videos. Only the first start is slow.')
   const [metro] = await Promise.all([startWarmMetro(), prepareDeviceDirectory(DATA_DIRECTORY)])
@@ -21,7 +26,9 @@ async function startPreview(): Promise<void> {
   })
   console.log(`\nSubweld is running at ${hostServer.appUrl}\nPress Ctrl+C to stop it.`)
 
-  await Promise.race([metro.exited, waitForStopSignal()])
+  STOP_SIGNALS.forEach((signal) => process.off(signal, exitAtOnce))
+  const stopSignals = STOP_SIGNALS.map((signal) => once(process, signal))
+  await Promise.race([metro.exited, ...stopSignals])
   await Promise.all([hostServer.close(), metro.close(), entitlementServer?.close()])
 }
 
@@ -32,7 +39,9 @@ async function startEntitlementServer() {
     return null
   }
   const { startDevServer, TEST_ORDER_NOS } = await import('./server/dev-server')
-  const server = await startDevServer({ databaseUrl, port: 0 })
+  const server = await startDevServer({ databaseUrl, port: 0 }).catch((cause: Error) => {
+    throw new Error(`PostgreSQL at DATABASE_URL cannot be used: ${cause.message}`, { cause })
+  })
   console.log(`The entitlement server is at ${server.url}. Restore ${TEST_ORDER_NOS.restorable}.`)
   return server
 }
@@ -42,10 +51,6 @@ async function startWarmMetro() {
   // The page shows a build error too, and reloads once the source is corrected.
   await buildBundle(metro.origin).catch((error: Error) => console.error(error.message))
   return metro
-}
-
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve))
 }
 
 startPreview().then(

@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 200
 
 export interface Metro {
   origin: string
-  /** Resolves when the bundler has exited, for whatever reason. */
+  /** Resolves when the bundler has exited. Its own error output says why. */
   exited: Promise<unknown>
   close(): Promise<void>
 }

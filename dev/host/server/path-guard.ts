@@ -10,11 +10,11 @@ export class ForbiddenError extends Error {
 }
 
 export function assertPathAllowed(dataDirectory: string, filePath: string): void {
-  const isNormalized = path.resolve(filePath) === filePath
   const isInside = ACCESSIBLE_DIRECTORY_NAMES.some((name) =>
-    (filePath + path.sep).startsWith(path.resolve(dataDirectory, name) + path.sep),
+    (path.resolve(filePath) + path.sep).startsWith(path.resolve(dataDirectory, name) + path.sep),
   )
-  if (!isNormalized || !isInside) {
+  // FFmpeg would read the start of a relative path, such as "concat:", as a protocol.
+  if (!path.isAbsolute(filePath) || !isInside) {
     throw new ForbiddenError(`The path "${filePath}" is outside the data directory.`)
   }
 }

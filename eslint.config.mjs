@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**']
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**']
 
 const DEV_CODE = {
   regex: '(^|/)(dev|test)/|^@subweld/(dev|test)|^react-(dom|native-web)',

@@ -13,7 +13,7 @@ import { colors, radii, sizes, spacing } from '@/theme/tokens'
 import { getDifferenceLabel } from './clip-difference-labels'
 
 /** Below this window width, divided by the text scale, the details go under the thumbnail. */
-const MIN_SINGLE_ROW_WIDTH = 350
+const MIN_SINGLE_ROW_WIDTH = 375
 
 interface ClipCardProps {
   clip: MediaInput
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   dragging: { borderColor: colors.accent, backgroundColor: colors.raised },
   row: { flexDirection: 'row', alignItems: 'center' },
   number: { minWidth: 26 },
-  thumbnail: { width: 64, height: 44, borderRadius: radii.thumbnail },
+  thumbnail: { width: 72, height: 41, borderRadius: radii.thumbnail },
   // The buttons' touch targets are wider than their icons, so the text may run under their edge.
   text: { flex: 1, gap: 2, marginLeft: spacing.gap, marginRight: -spacing.md },
   handle: {

@@ -1,8 +1,10 @@
-import { compareClips } from '@subweld/core/media'
-import type { ReactElement } from 'react'
+import { compareClips, type MediaInput } from '@subweld/core/media'
+import { useEffect, useRef, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
 import DraggableFlatList from 'react-native-draggable-flatlist'
+import type { FlatList } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
+import type { VideoPickResult } from '@/stores/pick-videos'
 import { useServices, useStores } from '@/stores/stores-context'
 import { screenContent } from '@/theme/tokens'
 import { ClipCard } from './ClipCard'
@@ -10,14 +12,26 @@ import { ClipCard } from './ClipCard'
 /** Leaves shorter movements to the scroll view and to iOS's swipe-back gesture. */
 const DRAG_ACTIVATION_DISTANCE = 12
 
+function hasPickProblem(result: VideoPickResult): boolean {
+  return result.status !== 'picked' || result.rejectedFiles.length + result.excessCount > 0
+}
+
 /** The draft's clips, which the user drags into order. */
 export function ClipList({ header, footer }: { header: ReactElement; footer: ReactElement }) {
   const { device } = useServices()
-  const { clips, moveClip, removeClip } = useStore(useStores().mergeDraft)
+  const { clips, lastPickResult, moveClip, removeClip } = useStore(useStores().mergeDraft)
   const differences = compareClips(clips)
+  const listRef = useRef<FlatList<MediaInput>>(null)
+
+  // Add clips is under the list, and a refused file is named above it.
+  useEffect(() => {
+    if (lastPickResult && hasPickProblem(lastPickResult))
+      listRef.current?.scrollToOffset({ offset: 0 })
+  }, [lastPickResult])
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={[...clips]}
       keyExtractor={(clip) => clip.id}
       initialNumToRender={clips.length}

@@ -45,7 +45,7 @@ export function FrameSizeNotice() {
           )}
         </View>
         <Button
-          variant="secondary"
+          variant="tinted"
           isCompact
           label={`Use ${formatFrameSize(frameSize ? firstClip : suggestedSize)} instead`}
           onPress={() => setFrameSize(frameSize ? null : suggestedSize)}

@@ -12,7 +12,8 @@ import { AdvancedSection } from './AdvancedSection'
 import { AudioTrackSection } from './AudioTrackSection'
 import { InputSummaryCard } from './InputSummaryCard'
 import { OutputNotices } from './OutputNotices'
-import { StorageCard } from './StorageCard'
+import { LowStorageNotice, StorageCard } from './StorageCard'
+import { useStorageSpace } from './use-storage-space'
 
 interface OutputSettingsScreenProps {
   request: JobRequest
@@ -28,6 +29,7 @@ export function OutputSettingsScreen({
 }: OutputSettingsScreenProps) {
   const { outputDraft } = useStores()
   const { startJob, isStarting } = useStartJob()
+  const space = useStorageSpace(request.inputs)
   const nameError = validateOutputName(request.name)
 
   return (
@@ -44,6 +46,7 @@ export function OutputSettingsScreen({
       }
     >
       <InputSummaryCard request={request} />
+      <LowStorageNotice space={space} />
       <OutputNotices request={request} />
       <SectionLabel label="Output name" />
       <TextField
@@ -56,7 +59,7 @@ export function OutputSettingsScreen({
       />
       <AudioTrackSection inputs={request.inputs} onSelect={onSelectAudioTrack} />
       <AdvancedSection request={request} />
-      <StorageCard request={request} />
+      <StorageCard directoryName={request.outputDirectory?.name ?? 'App documents'} space={space} />
     </Screen>
   )
 }

@@ -63,8 +63,7 @@ export function ClipCard({
             const action = moveActions.find(({ name }) => name === nativeEvent.actionName)
             if (action) onMove(action.toIndex)
           }}
-          delayLongPress={80}
-          onLongPress={onDragStart}
+          onPressIn={onDragStart}
           style={styles.handle}
         >
           <GripVertical size={sizes.icon} color={colors.secondary} />

@@ -6,11 +6,13 @@ import type { FlatList } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import type { VideoPickResult } from '@/stores/pick-videos'
 import { useServices, useStores } from '@/stores/stores-context'
-import { screenContent } from '@/theme/tokens'
+import { contentColumn, screenContent, sizes, spacing } from '@/theme/tokens'
 import { ClipCard } from './ClipCard'
 
-/** Leaves shorter movements to the scroll view and to iOS's swipe-back gesture. */
-const DRAG_ACTIVATION_DISTANCE = 12
+/** Limits the drag gesture to the handles' column, so that it never takes iOS's swipe-back. */
+const DRAG_AREA = { right: 0, width: spacing.screen + sizes.touchTarget }
+/** Below the scroll view's threshold, so that a drag in that column wins over scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 2
 
 function hasPickProblem(result: VideoPickResult): boolean {
   return result.status !== 'picked' || result.rejectedFiles.length + result.excessCount > 0
@@ -35,6 +37,7 @@ export function ClipList({ header, footer }: { header: ReactElement; footer: Rea
       data={[...clips]}
       keyExtractor={(clip) => clip.id}
       initialNumToRender={clips.length}
+      dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       containerStyle={styles.list}
       contentContainerStyle={screenContent}
@@ -64,4 +67,4 @@ export function ClipList({ header, footer }: { header: ReactElement; footer: Rea
   )
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } })
+const styles = StyleSheet.create({ list: { ...contentColumn, flex: 1 } })

@@ -48,6 +48,16 @@ describe('picking files', () => {
     expect(await screen.findByText('Getting your video…')).toBeOnTheScreen()
   })
 
+  test('a long subtitle file shows its progress while it is checked', async () => {
+    const { services } = await renderApp({ initialUrl: '/burn' })
+    const longFile = writePickedFile('long.srt', createSrt(Array(80_000).fill('Hello')))
+    services.filePicker.pickSubtitle.mockResolvedValueOnce(longFile)
+
+    await pressButton('Pick subtitles')
+
+    expect(await screen.findByRole('progressbar', { name: 'Checking subtitles' })).toBeOnTheScreen()
+  })
+
   test('a file that is not a video is refused, and the earlier video stays', async () => {
     const { services } = await renderBurnDraft(VALID_SRT)
     services.filePicker.pickVideos.mockResolvedValueOnce([writePickedFile('notes.mp4', 'Hello')])

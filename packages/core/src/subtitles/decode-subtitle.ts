@@ -1,5 +1,8 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js'
+import { latin1toString } from '@exodus/bytes/single-byte.js'
 import { analyse } from 'chardet'
+import { UserFacingError } from '../errors'
+import { formatCount } from '../formatting'
 import { getEncodingSample } from './encoding-sample'
 import type { Scheduler } from './scheduler'
 import type { SourceLine, SubtitleSource } from './subtitle-document'
@@ -11,9 +14,12 @@ const AUTOMATIC_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'gb18030']
 const MAX_SHORT_SAMPLE_BYTES = 22
 /** Above this chardet confidence, another encoding rules out GB18030 even in a short sample. */
 const MAX_RIVAL_CONFIDENCE = 30
+/** A file of short lines can be within the size limit and still exhaust memory. */
+const MAX_LINE_COUNT = 5_000_000
 const CHUNK_SIZE_BYTES = 32 * 1024
 /** CR CR LF is one break: it results from writing CR LF in text mode on Windows. */
 const LINE_BREAK = /\r?\r?\n|\r/
+const SUBTITLE_SYNTAX = /\d ?--> ?\d|\[Script Info\]/i
 
 /** Decodes with `encoding` if it is given, else with the first automatic encoding that fits. */
 export async function decodeSubtitle(
@@ -23,6 +29,8 @@ export async function decodeSubtitle(
 ): Promise<SubtitleSource> {
   for (const candidate of encoding ? [encoding] : AUTOMATIC_ENCODINGS) {
     if (!encoding && candidate === 'gb18030' && isUnlikelyGb18030(bytes)) continue
+    // One stray NUL beside a line break would make a whole file pass as UTF-16.
+    if (candidate.startsWith('utf-16') && hasAsciiSyntax(bytes)) continue
     const lines = await decodeLines(bytes, candidate, { fatal: true }, scheduler)
     // Half of all short legacy files are valid UTF-16, but none then has a line break.
     if (lines && (lines.length > 1 || candidate === 'utf-8')) {
@@ -39,6 +47,11 @@ export async function decodeSubtitle(
   }
 }
 
+/** Whether the start of the file holds SRT or ASS syntax in single-byte ASCII. */
+function hasAsciiSyntax(bytes: Uint8Array): boolean {
+  return SUBTITLE_SYNTAX.test(latin1toString(bytes.subarray(0, CHUNK_SIZE_BYTES)))
+}
+
 /** Big5, Shift-JIS, EUC-KR and Windows-1252 text is often valid GB18030, with another meaning. */
 function isUnlikelyGb18030(bytes: Uint8Array): boolean {
   const sample = getEncodingSample(bytes)
@@ -49,13 +62,17 @@ function isUnlikelyGb18030(bytes: Uint8Array): boolean {
   return best.confidence > MAX_RIVAL_CONFIDENCE || sample.length > MAX_SHORT_SAMPLE_BYTES
 }
 
-/** Resolves to null when the text holds NUL or, with `fatal`, when a byte is invalid. */
+/**
+ * With `fatal`, resolves to null at a NUL or an invalid byte. Without it they become U+FFFD, and
+ * only a binary file resolves to null.
+ */
 async function decodeLines(
   bytes: Uint8Array,
   encoding: string,
   { fatal }: { fatal: boolean },
   scheduler: Scheduler,
 ): Promise<SourceLine[] | null> {
+  const allowsNul = !fatal && hasAsciiSyntax(bytes)
   const decoder = new TextDecoder(encoding, { fatal })
   const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_SIZE_BYTES))
   const chunkStarts = Array.from({ length: chunkCount }, (_, index) => index * CHUNK_SIZE_BYTES)
@@ -76,17 +93,21 @@ async function decodeLines(
     if (isRejected) return
     const isLast = index === chunkCount - 1
     const decodedText = decodeChunk(start, isLast)
-    if (decodedText === null || decodedText.includes('\0')) {
+    if (decodedText === null || (decodedText.includes('\0') && !allowsNul)) {
       isRejected = true
       return
     }
     // A trailing CR may be the first part of a break that ends in the next chunk.
-    const text = heldBackText + decodedText
+    const text = heldBackText + decodedText.replaceAll('\0', '\uFFFD')
     heldBackText = isLast ? '' : (/\r{1,2}$/.exec(text.slice(-2))?.[0] ?? '')
     const texts = text.slice(0, text.length - heldBackText.length).split(LINE_BREAK)
     texts[0] = unfinishedLine + texts[0]
     unfinishedLine = isLast ? '' : (texts.pop() ?? '')
     for (const lineText of texts) lines.push({ lineNumber: lines.length + 1, text: lineText })
+    if (lines.length > MAX_LINE_COUNT) {
+      const limit = formatCount(MAX_LINE_COUNT, 'line')
+      throw new UserFacingError(`This file is too long. Subtitle files can have up to ${limit}.`)
+    }
   })
   return isRejected ? null : lines
 }

@@ -41,8 +41,9 @@ export function reportUndecodableFile({ bytes, lines }: SubtitleSource, problemL
   if (line) {
     problemList.add(line, null, {
       code: 'bad_encoding',
-      explanation:
-        'The file isn’t saved as UTF-8, so some letters would come out wrong. Choose the encoding that shows them correctly.',
+      explanation: bytes.includes(0)
+        ? 'The file has damaged bytes, starting on this line. Choose its encoding, then retype what is marked.'
+        : 'The file isn’t saved as UTF-8, so some letters would come out wrong. Choose the encoding that shows them correctly.',
       ranges: findLostCharacterRanges(line.text),
     })
     return

@@ -44,6 +44,15 @@ test('an edit back to the original text leaves no correction', async () => {
   expect(listCorrections(await editFirstCue(editedDocument, 'One'))).toEqual([])
 })
 
+test('an edit applies to a corrected line although the file was validated again meanwhile', async () => {
+  const document = await editFirstCue(await parseSubtitleText(VALID_SRT), 'Uno')
+  const replacements = createReplacements(document.cues[0].textLines, 'Eins')
+
+  const result = await replaceLines(await reviseSubtitle(document, document.edits), replacements)
+
+  expect(result.cues[0].text).toBe('Eins')
+})
+
 test('the removal of an empty cue is one correction', async () => {
   const document = await fixAllProblems(await parseSubtitleText(VALID_SRT.replace('Two\n', '')))
 

@@ -17,9 +17,7 @@ export async function applyLineEdits(
   if (edits.size === 0) return originalLines
   const lines: SourceLine[] = []
   await scheduler.forEach(originalLines, { endProgress: 0.15 }, (line) => {
-    const texts = edits.get(line.lineNumber)
-    if (!texts) lines.push(line)
-    else for (const text of texts) lines.push({ lineNumber: line.lineNumber, text })
+    lines.push(...(edits.get(line.lineNumber) ?? [line]))
   })
   return lines
 }
@@ -31,20 +29,22 @@ export async function addReplacements(
   scheduler: Scheduler,
 ): Promise<LineEdits> {
   const textsByLine = new Map<SourceLine, readonly string[]>()
-  const changedTexts = new Map<number, string[]>()
+  const changedLines = new Map<number, SourceLine[]>()
   await scheduler.forEach(replacements, { endProgress: 0.02 }, ({ line, texts }) => {
     if (!textsByLine.has(line)) textsByLine.set(line, texts)
-    changedTexts.set(line.lineNumber, [])
+    changedLines.set(line.lineNumber, [])
   })
   await scheduler.forEach(document.lines, { endProgress: 0.08 }, (line) => {
-    changedTexts.get(line.lineNumber)?.push(...(textsByLine.get(line) ?? [line.text]))
+    const { lineNumber } = line
+    const newLines = textsByLine.get(line)?.map((text) => ({ lineNumber, text }))
+    changedLines.get(lineNumber)?.push(...(newLines ?? [line]))
   })
 
   const edits = new Map(document.edits)
-  await scheduler.forEach([...changedTexts], { endProgress: 0.1 }, ([lineNumber, texts]) => {
+  await scheduler.forEach([...changedLines], { endProgress: 0.1 }, ([lineNumber, lines]) => {
     const originalText = document.source.lines[lineNumber - 1]?.text
-    if (texts.length === 1 && texts[0] === originalText) edits.delete(lineNumber)
-    else edits.set(lineNumber, texts)
+    if (lines.length === 1 && lines[0]?.text === originalText) edits.delete(lineNumber)
+    else edits.set(lineNumber, lines)
   })
   return edits
 }
@@ -71,14 +71,14 @@ export function removeCorrection(
 /** Lists the edits in line order. An SRT cue spans lines, so adjacent SRT edits are one item. */
 export function listCorrections({ source, edits, format }: SubtitleDocument): SubtitleCorrection[] {
   const corrections: SubtitleCorrection[] = []
-  for (const [lineNumber, texts] of [...edits].sort((first, second) => first[0] - second[0])) {
+  for (const [lineNumber, lines] of [...edits].sort((first, second) => first[0] - second[0])) {
     let correction = corrections.at(-1)
     if (!correction || format === 'ass' || !edits.has(lineNumber - 1)) {
       correction = { lineNumber, originalLines: [], correctedLines: [] }
       corrections.push(correction)
     }
     correction.originalLines.push(...source.lines.slice(lineNumber - 1, lineNumber))
-    correction.correctedLines.push(...texts.map((text) => ({ lineNumber, text })))
+    correction.correctedLines.push(...lines)
   }
   return corrections
 }

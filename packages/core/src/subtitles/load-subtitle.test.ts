@@ -23,6 +23,14 @@ test.each([
   ])
 })
 
+test('a NUL inside a cue is reported at its line', async () => {
+  const { problems } = await parseSubtitleText(createSrt(['One', 'Two\0']))
+
+  expect(problems).toMatchObject([
+    { code: 'bad_encoding', lineNumber: 7, explanation: expect.stringContaining('damaged bytes') },
+  ])
+})
+
 describe('loadSubtitle', () => {
   const pickedFile = { uri: 'content://subtitle', name: 'FILM.SRT', sizeBytes: 40 }
 
@@ -39,6 +47,12 @@ describe('loadSubtitle', () => {
       loadSubtitle({ fileStore }, { ...pickedFile, sizeBytes: 64_000_001 }),
     ).rejects.toThrow('up to 64 MB')
     expect(fileStore.readBytes).not.toHaveBeenCalled()
+  })
+
+  test('refuses a file with more than five million lines', async () => {
+    const fileStore = { readBytes: async () => Buffer.alloc(5_000_001, '\n') }
+
+    await expect(loadSubtitle({ fileStore }, pickedFile)).rejects.toThrow('5,000,000 lines')
   })
 
   test('explains a file that cannot be read', async () => {

@@ -47,7 +47,7 @@ function assertSizeWithinLimit(sizeBytes: number) {
   throw new UserFacingError(`This file is too large. Subtitle files can be up to ${limit}.`)
 }
 
-/** Decodes and validates. Faults in the content become `problems`; only an abort rejects. */
+/** Decodes and validates. Faults become `problems`; only an abort or the line limit rejects. */
 export async function parseSubtitle(
   file: Pick<SubtitleSource, 'name' | 'bytes'>,
   options: ParseOptions = {},

@@ -51,9 +51,9 @@ export interface SubtitleSource {
 }
 
 /** The overlay on a source: the lines that replace an original line, by its line number. */
-export type LineEdits = ReadonlyMap<number, readonly string[]>
+export type LineEdits = ReadonlyMap<number, readonly SourceLine[]>
 
-/** Replaces one of a document's `lines` with any number of lines. */
+/** Replaces one of a document's `lines`, which keeps its identity until it is replaced. */
 export interface LineReplacement {
   line: SourceLine
   texts: readonly string[]

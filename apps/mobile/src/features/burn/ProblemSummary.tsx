@@ -56,5 +56,5 @@ export function ProblemSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -4 },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: -4 },
 })

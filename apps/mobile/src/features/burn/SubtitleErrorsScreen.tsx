@@ -23,6 +23,9 @@ import { ShareSubtitleButton } from './ShareSubtitleButton'
 import { SubtitleSheetHost, useSubtitleSheets } from './SubtitleSheetHost'
 import { ValidationProgress } from './ValidationProgress'
 
+/** A longer count and the icon would not fit on one line of a small phone. */
+const MAX_FIX_COUNT_BESIDE_ICON = 99
+
 export function SubtitleErrorsScreen({ initialTab }: { initialTab: ProblemTab }) {
   const document = useStore(useStores().burnDraft, (state) => state.document)
   if (!document) return <Redirect href="/burn" />
@@ -81,7 +84,7 @@ function ProblemReview({ document, initialTab }: ProblemReviewProps) {
             )}
             {document.fixes.size > 0 && (
               <Button
-                icon={WandSparkles}
+                icon={document.fixes.size <= MAX_FIX_COUNT_BESIDE_ICON ? WandSparkles : undefined}
                 label={`Fix all (${document.fixes.size.toLocaleString('en')})`}
                 isBusy={isValidating}
                 onPress={() => void fixAllProblems()}

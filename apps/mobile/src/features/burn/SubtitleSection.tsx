@@ -55,6 +55,7 @@ export function SubtitleSection() {
       <SectionLabel label="Subtitles" />
       <RejectedSubtitleNotice />
       <SubtitleCard document={document} errorCount={errors.length} onChange={replaceSubtitle} />
+      <MissingFontsNotice problems={document.problems} />
       {firstError ? (
         <>
           <DraftProblemCard
@@ -77,7 +78,6 @@ export function SubtitleSection() {
       ) : (
         onlyCorrection && <CorrectionCard correction={onlyCorrection} />
       )}
-      <MissingFontsNotice problems={document.problems} />
       {document.valid && (
         <SubtitleOptions
           document={document}

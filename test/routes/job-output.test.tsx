@@ -14,6 +14,8 @@ import { renderApp } from './support/render-app'
 import { writePickedFile } from './support/test-services'
 import { pressButton } from './support/user-actions'
 
+const expoVideo = jest.requireMock('expo-video')
+
 const OUTPUT_URI = 'app://documents/holiday.mp4'
 const MOVIES_DIRECTORY = { uri: 'file:///storage/Movies', name: 'Movies' }
 
@@ -142,21 +144,38 @@ test('a link to an old job waits for the history to load', async () => {
 })
 
 describe('the player', () => {
-  async function renderPlayerWithStatus(status) {
+  async function renderLoadingPlayer() {
+    const useMockPlayer = expoVideo.useVideoPlayer
+    jest
+      .spyOn(expoVideo, 'useVideoPlayer')
+      .mockImplementation((source) =>
+        useMockPlayer(source, (player) => (player.status = 'loading')),
+      )
     const app = await renderAppWithJobs([{ id: 'job' }], { initialUrl: '/jobs/job/player' })
     const { player } = (await screen.findByTestId('video-view')).props
-    act(() => player.emit('statusChange', { status }))
-    return app
+    const setStatus = (status) => act(() => player.emit('statusChange', { status }))
+    return { ...app, player, setStatus }
   }
 
+  afterEach(() => jest.mocked(expoVideo.useVideoPlayer).mockRestore?.())
+
   test('shows that it is loading', async () => {
-    await renderPlayerWithStatus('loading')
+    await renderLoadingPlayer()
 
     expect(await screen.findByText('Loading the video…')).toBeOnTheScreen()
   })
 
+  test('starts once, so that a seek does not undo a pause', async () => {
+    const { player, setStatus } = await renderLoadingPlayer()
+
+    for (const status of ['readyToPlay', 'loading', 'readyToPlay']) setStatus(status)
+
+    expect(player.play).toHaveBeenCalledTimes(1)
+  })
+
   test('offers another app for a format that it cannot play', async () => {
-    const { services } = await renderPlayerWithStatus('error')
+    const { services, setStatus } = await renderLoadingPlayer()
+    setStatus('error')
 
     await pressButton('Open in another app')
 

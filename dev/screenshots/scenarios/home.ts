@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
           ],
         },
         {
-          videos: [{ sample: 'lagoon.mp4', name: 'Летний день на побережье.mp4' }],
+          videos: [{ sample: 'lagoon.mp4', name: '夏の海辺で過ごした一日.mp4' }],
           outputUri: null,
         },
         {

@@ -21,10 +21,10 @@ export const scenarios: Scenario[] = [
     name: 'resume',
     options: { switches: { canContinueInBackground: false } },
     async run({ open, seedJobs, encoder, waitForText, tap, capture }) {
-      await seedJobs([{ id: 'merge', status: 'queued', videos: ['island.mov', 'dolomites.mp4'] }])
+      await seedJobs([{ id: 'merge', status: 'queued', videos: ['island.mov', 'lagoon.mp4'] }])
       encoder.holdAt(10_000)
       await open('/jobs/merge')
-      await waitForText(/^0:1\d of/)
+      await waitForText(/^0:1[6-9] of/)
       encoder.release({ status: 'interrupted', logLines: [] })
       encoder.holdAt(10_000)
       await waitForText('Retry continues from')

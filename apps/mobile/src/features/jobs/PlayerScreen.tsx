@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router'
 import { useVideoPlayer, VideoView } from 'expo-video'
 import Share from 'lucide-react-native/icons/share'
 import VideoOff from 'lucide-react-native/icons/video-off'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
@@ -25,12 +25,15 @@ function Player({ job, outputUri }: { job: Job; outputUri: string }) {
   const isFocused = useIsFocused()
   const player = useVideoPlayer(fileStore.getViewUri(outputUri))
   const { status } = useEvent(player, 'statusChange', { status: player.status })
+  // A seek also passes through `loading`, and must neither cover the video nor undo a pause.
+  const [hasLoaded, setHasLoaded] = useState(false)
+  if (status === 'readyToPlay' && !hasLoaded) setHasLoaded(true)
 
   // A notification can open another screen above this one.
   useEffect(() => {
-    if (isFocused) player.play()
+    if (hasLoaded && isFocused) player.play()
     else player.pause()
-  }, [player, isFocused])
+  }, [player, hasLoaded, isFocused])
 
   const title = job.outputFileName ?? job.name
   if (status === 'error') {
@@ -61,7 +64,7 @@ function Player({ job, outputUri }: { job: Job; outputUri: string }) {
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={title} accessory={shareButton} />}>
       <VideoView player={player} contentFit="contain" nativeControls style={styles.video} />
-      {status === 'loading' && (
+      {!hasLoaded && (
         <View style={styles.overlay}>
           <LoadingState label="Loading the video…" />
         </View>
@@ -89,6 +92,6 @@ export function PlayerScreen({ jobId }: { jobId: string }) {
 
 const styles = StyleSheet.create({
   video: { width: '100%', height: '100%', backgroundColor: colors.black },
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.black },
   shareButton: { marginRight: -spacing.gap },
 })

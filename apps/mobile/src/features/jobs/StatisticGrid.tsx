@@ -38,5 +38,5 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.gap },
   half: { width: '50%' },
-  quarter: { width: '25%' },
+  quarter: { minWidth: '22%', flexGrow: 1 },
 })

@@ -61,7 +61,7 @@ export function SucceededJobDetail({ job }: { job: Job }) {
   const newJobButton = (
     <Button
       variant="secondary"
-      label={job.type === 'burn' ? 'Burn subtitles again' : 'Join videos again'}
+      label={job.type === 'burn' ? 'Start a new burn job' : 'Start a new join'}
       onPress={() => router.navigate(job.type === 'burn' ? '/burn' : '/merge')}
     />
   )

@@ -1,4 +1,6 @@
 import '@expo/metro-runtime'
+// Takes the token out of the URL before expo-router reads it.
+import './preview/host-address'
 import './preview/preview.css'
 import { registerRootComponent } from 'expo'
 import { createStore } from 'zustand'

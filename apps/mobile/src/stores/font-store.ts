@@ -9,7 +9,7 @@ import type { Font } from '@subweld/core/fonts'
 import type { Services } from '@subweld/core/services'
 import { createStore } from 'zustand/vanilla'
 
-export interface FontImportResult {
+interface FontImportResult {
   fonts: Font[]
   /** One message, in the user's words, for each file that was refused. */
   errorMessages: string[]

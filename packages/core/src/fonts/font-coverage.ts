@@ -14,12 +14,13 @@ export function buildCoverage(codePoints: readonly number[]): number[] {
   return boundaries
 }
 
-export function hasGlyph({ coverage }: FontFace, codePoint: number): boolean {
+export function hasGlyph({ coverage }: FontFace, character: string): boolean {
+  const codePoint = character.codePointAt(0) ?? 0
   let low = 0
   let high = coverage.length
   while (low < high) {
     const middle = (low + high) >>> 1
-    if (coverage[middle]! <= codePoint) low = middle + 1
+    if ((coverage[middle] ?? 0) <= codePoint) low = middle + 1
     else high = middle
   }
   // An odd number of boundaries lies at or below a covered code point.
@@ -33,8 +34,10 @@ export function hasGlyph({ coverage }: FontFace, codePoint: number): boolean {
 export function createUncoveredPattern({ coverage }: FontFace): RegExp {
   const escape = (codePoint: number) => `\\u${codePoint.toString(16).padStart(4, '0')}`
   let ranges = ''
-  for (let index = 0; index < coverage.length && coverage[index]! < BASIC_PLANE_END; index += 2) {
-    ranges += `${escape(coverage[index]!)}-${escape(Math.min(coverage[index + 1]!, BASIC_PLANE_END) - 1)}`
+  for (let index = 0; index < coverage.length; index += 2) {
+    const [start = 0, end = 0] = coverage.slice(index, index + 2)
+    if (start >= BASIC_PLANE_END) break
+    ranges += `${escape(start)}-${escape(Math.min(end, BASIC_PLANE_END) - 1)}`
   }
   return new RegExp(`[^${ranges}]|[${escape(FIRST_SURROGATE)}-${escape(LAST_SURROGATE)}]`)
 }

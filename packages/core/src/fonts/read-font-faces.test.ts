@@ -52,6 +52,6 @@ test.each([
 ])('knows whether a font has %j', (character, expected) => {
   const [face] = readFontFaces(createBlockFont({ characters: 'AB]字' }))
 
-  expect(hasGlyph(face, character.codePointAt(0))).toBe(expected)
+  expect(hasGlyph(face, character)).toBe(expected)
   expect(createUncoveredPattern(face).test(character)).toBe(!expected)
 })

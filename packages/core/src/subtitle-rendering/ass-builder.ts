@@ -81,7 +81,9 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
 
   function getCueStyle({ assFields }: Cue): ScriptStyle {
     const namedStyle = assFields && stylesByName.get(assFields.style ?? '')
-    return namedStyle ?? stylesByName.get('Default') ?? styles[0]!
+    const cueStyle = namedStyle ?? stylesByName.get('Default') ?? styles[0]
+    if (!cueStyle) throw new Error('document must be valid, but it has no style.')
+    return cueStyle
   }
 
   function layOutText(cue: Cue): CueLayout {

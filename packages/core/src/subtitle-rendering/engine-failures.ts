@@ -81,11 +81,7 @@ export async function findSubtitleFailure(
 
   const { code, explanation, markedText, isCause } = failure
   const entries: SourceMapEntry[] = JSON.parse(await fileStore.readText(getSourceMapUri(track)))
-  const entry = entries.find(isCause)
-  if (entry) {
-    const markedTexts = markedText ? [markedText] : []
-    return createLineProblem(entry, markedTexts, { code, severity: 'error', explanation })
-  }
-  const fileLocation = { cueIndex: null, sourceLines: [{ lineNumber: 1, text: '' }] }
-  return createLineProblem(fileLocation, [], { code, severity: 'error', explanation })
+  const location = entries.find(isCause) ?? { cueIndex: null, sourceLines: [] }
+  const markedTexts = markedText ? [markedText] : []
+  return createLineProblem(location, markedTexts, { code, severity: 'error', explanation })
 }

@@ -5,7 +5,7 @@ import { createScheduler } from '../subtitles/scheduler'
 import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import { normalizeFontName } from './ass-syntax'
 import type { CueLayout } from './font-runs'
-import { createLineProblem } from './line-problems'
+import { createLineProblem, type ProblemLocation } from './line-problems'
 import type { SubtitleStyle } from './subtitle-style'
 import { loadFontSet, type FontSources, type RenderingServices } from './supplied-fonts'
 
@@ -53,7 +53,7 @@ export async function findFontProblems(
   const problems: SubtitleProblem[] = []
   const checkedFontNames = new Set<string>()
 
-  function checkFont(name: string, location: Parameters<typeof createLineProblem>[0]): void {
+  function checkFont(name: string, location: ProblemLocation): void {
     const key = normalizeFontName(name)
     if (checkedFontNames.has(key)) return
     checkedFontNames.add(key)

@@ -7,7 +7,6 @@ import { formatFontSize, type ScriptStyle } from './script-header'
 const FONT_TAG_PATTERN = /\\(fn|r|p(?=\d))([^\\}]*)/g
 const HAS_FONT_TAG_PATTERN = /\\(?:fn|r|p\d)/
 const STYLE_FONT_TAGS = '{\\fn\\fs}'
-const GREEK_ALPHA = 0x3b1
 const MISSING_LETTER_PLACEHOLDER = '\u25A1'
 
 interface FontRunContext {
@@ -71,11 +70,10 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
   }
 
   function findFace(token: string, character: CharacterClass): FontFace | null {
-    const codePoint = token.codePointAt(0)!
-    if (continuesRun(character, isRightToLeftRun) && hasGlyph(runFace, codePoint)) return runFace
+    if (continuesRun(character, isRightToLeftRun) && hasGlyph(runFace, token)) return runFace
     // Many Latin fonts have π and μ as symbols. A Greek word must not mix them with another font.
-    const isStrayGreek = character.isGreek && !hasGlyph(selectedFace, GREEK_ALPHA)
-    if (hasGlyph(selectedFace, codePoint) && !isStrayGreek) return selectedFace
+    const isStrayGreek = character.isGreek && !hasGlyph(selectedFace, 'α')
+    if (hasGlyph(selectedFace, token) && !isStrayGreek) return selectedFace
     return fonts.findFallback(token, context.isJapanese)
   }
 
@@ -121,7 +119,7 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
       if (!character.isLetter) continue
       letterBalance -= 1
       hasMissingLetter = true
-      const placeholderFace = fonts.findFallback(MISSING_LETTER_PLACEHOLDER, false)!
+      const placeholderFace = fonts.findFallback(MISSING_LETTER_PLACEHOLDER, false) ?? runFace
       appendCharacter(MISSING_LETTER_PLACEHOLDER, placeholderFace)
     }
   }

@@ -45,7 +45,7 @@ function createFallbackFinder(faces: readonly FontFace[]) {
   return (character: string) => {
     let face = facesByCharacter.get(character)
     if (face === undefined) {
-      face = faces.find((candidate) => hasGlyph(candidate, character.codePointAt(0)!)) ?? null
+      face = faces.find((candidate) => hasGlyph(candidate, character)) ?? null
       facesByCharacter.set(character, face)
     }
     return face
@@ -53,7 +53,9 @@ function createFallbackFinder(faces: readonly FontFace[]) {
 }
 
 function getBundledFace(family: string): FontFace {
-  return BUNDLED_FONT_FACES.find((face) => face.family === family)!
+  const face = BUNDLED_FONT_FACES.find((candidate) => candidate.family === family)
+  if (!face) throw new Error(`No bundled font has the family "${family}".`)
+  return face
 }
 
 export function createFontSet(importedFonts: readonly Font[], supplied: SuppliedFonts): FontSet {

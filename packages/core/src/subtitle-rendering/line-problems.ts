@@ -1,8 +1,10 @@
 import type { SourceLine, SubtitleProblem } from '../subtitles'
 
-interface ProblemLocation {
+const FILE_LEVEL_LINE: SourceLine = { lineNumber: 1, text: '' }
+
+export interface ProblemLocation {
   cueIndex: number | null
-  /** Never empty. */
+  /** Empty for a problem of the whole file. */
   sourceLines: readonly SourceLine[]
 }
 
@@ -14,7 +16,8 @@ export function createLineProblem(
 ): SubtitleProblem {
   const line =
     sourceLines.find(({ text }) => markedTexts.some((markedText) => text.includes(markedText))) ??
-    sourceLines[0]!
+    sourceLines[0] ??
+    FILE_LEVEL_LINE
   const ranges = markedTexts
     .map((markedText) => {
       const start = line.text.indexOf(markedText)

@@ -2,7 +2,7 @@ import type { Cue } from '../subtitles'
 
 const FIRST_FRAME_POSITION = 0.1
 
-export interface PreviewCues {
+interface PreviewCues {
   /** In time order. Never empty for a document that has a cue. */
   cues: readonly Cue[]
   /** The cue that shows at 10% of the video, or the next one. */

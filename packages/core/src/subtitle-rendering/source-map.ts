@@ -9,7 +9,7 @@ export interface SourceMapEntry {
   cueIndex: number | null
   styleName: string
   fontName: string
-  /** The Style line, the Dialogue line, or an SRT cue's text lines. Never empty. */
+  /** The Style line, the Dialogue line, or an SRT cue's text lines. */
   sourceLines: readonly SourceLine[]
 }
 

@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/RowGroup'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useFontFamily, type FontReference } from '@/fonts/use-font-family'
 
-export type FontChoice = Pick<SubtitleStyle, 'fontFamily' | 'fontFileUri'>
+type FontChoice = Pick<SubtitleStyle, 'fontFamily' | 'fontFileUri'>
 
 export function getFontChoice(font: FontReference): FontChoice {
   return typeof font === 'string'

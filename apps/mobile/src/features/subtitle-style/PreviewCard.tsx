@@ -10,7 +10,7 @@ import { useServices } from '@/stores/stores-context'
 import { colors, contentColumn, radii, sizes, spacing } from '@/theme/tokens'
 import type { PreviewState } from './use-subtitle-preview'
 
-const MAX_WINDOW_FRACTION = 0.39
+const MAX_WINDOW_FRACTION = 0.37
 /** Leaves room for the focused field between the preview and the keyboard. */
 const MAX_WINDOW_FRACTION_WITH_KEYBOARD = 0.17
 const CARD_BORDER_WIDTH = 1

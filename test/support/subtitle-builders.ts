@@ -1,7 +1,7 @@
 import { parseSubtitle, type SubtitleProblem } from '@subweld/core/subtitles'
 
 /** The first Dialogue line after this header is line 11. */
-export const ASS_HEADER = `[Script Info]
+const ASS_HEADER = `[Script Info]
 ScriptType: v4.00+
 
 [V4+ Styles]
@@ -13,11 +13,11 @@ Style: Sign,Inter,20
 Format: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text
 `
 
-export function formatSrtTime(timeMs: number) {
+function formatSrtTime(timeMs: number) {
   return new Date(timeMs).toISOString().slice(11, 23).replace('.', ',')
 }
 
-export function formatAssTime(timeMs: number) {
+function formatAssTime(timeMs: number) {
   return new Date(timeMs).toISOString().slice(12, 22)
 }
 

@@ -11,7 +11,7 @@ import {
 } from './text-span'
 import { createEndBeforeStartFault, diagnoseTimeRange, parseTimestamp } from './timestamp'
 
-export interface DialogueContext {
+interface DialogueContext {
   /** Lower-case names from the Format line. Includes `start`, `end` and `text`. */
   fieldNames: readonly string[]
   /** Null when the styles are unusable, which is reported once for the file. */

@@ -6,6 +6,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil'
 import Timer from 'lucide-react-native/icons/timer'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import { useServices, useStores } from '@/stores/stores-context'
@@ -75,10 +76,19 @@ export function DraftProblemCard({
       {shownActions.length > 0 && (
         <ButtonRow>
           {shownActions.map((action) => (
-            <Button key={action.label} isCompact variant="secondary" {...action} />
+            <Button
+              key={action.label}
+              isCompact
+              variant="secondary"
+              style={styles.action}
+              {...action}
+            />
           ))}
         </ButtonRow>
       )}
     </ProblemCard>
   )
 }
+
+// On a small phone one label can wrap, and the button beside it grows to match.
+const styles = StyleSheet.create({ action: { flexGrow: 1 } })

@@ -27,6 +27,7 @@ export function NewBurnScreen() {
     burnDraft,
     (state) => state.isPickingVideo || state.validationProgress !== null,
   )
+  const isProgressShown = useStore(burnDraft, (state) => Boolean(state.validationProgress))
   const request = useBurnJobRequest()
   const { startJob, isStarting } = useStartJob()
 
@@ -45,7 +46,7 @@ export function NewBurnScreen() {
       footer={
         <>
           <ValidationProgress />
-          {blockingReason && (
+          {blockingReason && !isProgressShown && (
             <AppText aria-live="polite" variant="detail" color="secondary" isCentered>
               {blockingReason}
             </AppText>

@@ -3,7 +3,7 @@ import type { TextRange } from '@subweld/core/subtitles'
 const MAX_EXCERPT_LENGTH = 200
 const LEADING_CONTEXT_LENGTH = 60
 
-export interface LineSegment {
+interface LineSegment {
   text: string
   isMarked: boolean
 }

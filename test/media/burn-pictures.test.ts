@@ -1,15 +1,17 @@
+import fs from 'node:fs'
 import { expect, test } from 'vitest'
 import {
   findColor,
   getPixel,
   probeFile,
   readFrame,
+  runFfmpeg,
   type Frame,
   type Rgb,
 } from '../support/media-analysis'
 import { expectPicture, expectTimeline, SDR_FORMAT } from '../support/media-assertions'
 import { getFixturePath } from '../support/media-fixtures'
-import { createPipeline } from '../support/media-pipeline'
+import { copyFixture, createPipeline } from '../support/media-pipeline'
 
 const CLIP_TIMELINE = { durationSeconds: 2, flashTimes: [1] }
 const YELLOW: Rgb = [255, 255, 0]
@@ -92,11 +94,25 @@ test('encodes 30 fps for a video whose r_frame_rate is 240', async () => {
   await expectTimeline(outputPath, CLIP_TIMELINE)
 })
 
+test('keeps the first size of a video whose size changes part-way', async () => {
+  const videoPath = copyFixture('start_time_nonzero.ts')
+  const { output: secondPart } = await runFfmpeg([
+    ...['-i', getFixturePath('landscape_640x360.mp4'), '-c', 'copy'],
+    ...['-output_ts_offset', '2.067', '-f', 'mpegts', '-'],
+  ])
+  fs.appendFileSync(videoPath, secondPart)
+
+  const { outputPath } = await createPipeline().burn(videoPath)
+
+  expect((await probeFile(outputPath)).video).toMatchObject({ width: 320, height: 180 })
+  await expectTimeline(outputPath, { durationSeconds: 4, flashTimes: [1, 3] })
+})
+
 test('runs no scale or colour conversion on a video that already fits', async () => {
   const pipeline = createPipeline()
 
   const { logLines } = await pipeline.burn('baseline')
 
-  expect(pipeline.engine.commands.flat().join(' ')).not.toMatch(/\b(scale|colorspace=iall)=/)
+  expect(pipeline.engine.commands.flat().join(' ')).not.toMatch(/[ ,](scale|colorspace)=/)
   expect(logLines.at(-1)).toBe('Video: encoded with libx264. Audio: stream copy.')
 })

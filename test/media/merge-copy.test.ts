@@ -1,8 +1,9 @@
+import fs from 'node:fs'
 import { expect, test } from 'vitest'
-import { analyzeAudio, probeFile, readFrameHashes } from '../support/media-analysis'
+import { analyzeAudio, probeFile, readFrameHashes, runFfmpeg } from '../support/media-analysis'
 import { expectPicture, expectTimeline, expectWithin } from '../support/media-assertions'
 import { getFixturePath } from '../support/media-fixtures'
-import { createPipeline } from '../support/media-pipeline'
+import { copyFixture, createPipeline } from '../support/media-pipeline'
 
 const TWO_CLIP_TIMELINE = { durationSeconds: 4, flashTimes: [1, 3] }
 const BOTH_COPIED = 'Video: stream copy. Audio: stream copy.'
@@ -111,6 +112,21 @@ test.each([
   const { outputPath } = await createPipeline().merge(names)
 
   await expectTimeline(outputPath, { durationSeconds: 4.5, flashTimes })
+})
+
+test('a large output gets its index first, without a second pass', async () => {
+  const clipPath = copyFixture('baseline')
+  await runFfmpeg([
+    ...['-i', getFixturePath('baseline.mp4'), '-vf', 'noise=alls=30:allf=t', '-c:a', 'copy'],
+    ...['-preset', 'ultrafast', '-crf', '1', clipPath],
+  ])
+
+  const { outputPath, logLines } = await createPipeline().merge([clipPath, clipPath])
+
+  const bytes = fs.readFileSync(outputPath)
+  expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'))
+  expect(logLines.join('\n')).not.toContain('second pass')
+  await expectTimeline(outputPath, TWO_CLIP_TIMELINE)
 })
 
 test('tags copied HEVC as hvc1', async () => {

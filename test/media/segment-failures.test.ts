@@ -60,6 +60,13 @@ test.each(['long_29_97fps', 'long_hevc_open_gop.mkv'])(
   },
 )
 
+test('an MPEG-TS file whose clock restarts is a media error, not half a video', async () => {
+  const videoPath = copyFixture('start_time_nonzero.ts')
+  fs.appendFileSync(videoPath, fs.readFileSync(videoPath))
+
+  await expect(createPipeline().burn(videoPath)).rejects.toThrow('several recordings')
+})
+
 test.skipIf(!fs.existsSync('/dev/full')).each([
   ['segment-1.mp4', 'segment-0.mp4'],
   ['output.mp4', 'segment-1.mp4'],

@@ -2,12 +2,13 @@ import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
 import { getSelectedAudioTrack } from '../media/media-input'
 import type { EncodePlan, PlannedClip } from './encode-plan'
 
-const SAMPLE_RATE = 48_000
+export const ENCODED_SAMPLE_RATE = 48_000
 
 /** Builds a filter chain that yields exactly the samples of the clip's time in the output. */
 function buildClipChain({ input, startSeconds, endSeconds }: PlannedClip, inputIndex: number) {
   const track = getSelectedAudioTrack(input)
-  const sampleCount = Math.round(endSeconds * SAMPLE_RATE) - Math.round(startSeconds * SAMPLE_RATE)
+  const sampleCount =
+    Math.round(endSeconds * ENCODED_SAMPLE_RATE) - Math.round(startSeconds * ENCODED_SAMPLE_RATE)
   const sourceFilters = track
     ? [
         `[${inputIndex}:${track.streamIndex}]asetpts=PTS-round(${input.video.startSeconds.toFixed(6)}/TB)`,
@@ -15,12 +16,12 @@ function buildClipChain({ input, startSeconds, endSeconds }: PlannedClip, inputI
         'aresample=async=1:min_hard_comp=0.02:first_pts=0',
         // The resampler's own upmix is 3 dB quieter than a player's.
         ...(track.channelCount === 1 ? ['pan=stereo|c0=c0|c1=c0'] : []),
-        `aresample=${SAMPLE_RATE}`,
+        `aresample=${ENCODED_SAMPLE_RATE}`,
       ]
-    : [`anullsrc=sample_rate=${SAMPLE_RATE}:channel_layout=stereo`]
+    : [`anullsrc=sample_rate=${ENCODED_SAMPLE_RATE}:channel_layout=stereo`]
   return [
     ...sourceFilters,
-    `aformat=sample_fmts=fltp:sample_rates=${SAMPLE_RATE}:channel_layouts=stereo`,
+    `aformat=sample_fmts=fltp:sample_rates=${ENCODED_SAMPLE_RATE}:channel_layouts=stereo`,
     'apad',
     `atrim=end_sample=${sampleCount}`,
     'asetpts=N/SR/TB',

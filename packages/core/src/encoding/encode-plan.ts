@@ -97,3 +97,12 @@ export function createEncodePlan(
   }))
   return { output, settings: request.settings, clips, segments }
 }
+
+/** Returns null when a copied clip does not store its frame count. */
+export function getPlannedFrameCount({ clips, segments }: EncodePlan): number | null {
+  const parts = segments.length > 0 ? segments : clips.map(({ input }) => input.video)
+  return parts.reduce<number | null>(
+    (sum, { frameCount }) => (sum === null || frameCount === null ? null : sum + frameCount),
+    0,
+  )
+}

@@ -23,23 +23,28 @@ export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The encode was aborted.')
 }
 
+async function buildOutputArguments(encoder: Encoder, outputUri: string | null): Promise<string[]> {
+  if (!outputUri) return ['-f', 'null', '-']
+  const muxerName = MUXER_NAMES[outputUri.slice(outputUri.lastIndexOf('.') + 1)] ?? 'mp4'
+  return [
+    // Removes the location and device tags of the inputs.
+    ...['-map_metadata', '-1', '-map_chapters', '-1'],
+    ...['-f', muxerName, await encoder.resolvePath(outputUri)],
+  ]
+}
+
 /**
- * Runs FFmpeg with `args` to write `outputUri`, in the container that its extension names.
+ * Runs FFmpeg with `args` to write `outputUri`, if any, in the container that its extension names.
  * Rejects, once the engine has stopped, if it was aborted or interrupted.
  */
 export async function runCommand(
   { encoder, signal, onLogLine }: CommandContext,
   args: readonly string[],
-  outputUri: string,
+  outputUri: string | null,
   onProgress?: (progress: EncoderProgress) => void,
 ): Promise<EncoderResult> {
-  const muxerName = MUXER_NAMES[outputUri.slice(outputUri.lastIndexOf('.') + 1)] ?? 'mp4'
-  const commandArguments = [
-    ...['-hide_banner', '-y', ...args],
-    // Removes the location and device tags of the inputs.
-    ...['-map_metadata', '-1', '-map_chapters', '-1'],
-    ...['-f', muxerName, await encoder.resolvePath(outputUri)],
-  ]
+  const outputArguments = await buildOutputArguments(encoder, outputUri)
+  const commandArguments = ['-hide_banner', '-y', ...args, ...outputArguments]
   throwIfAborted(signal)
   const cancel = () => encoder.cancel()
   signal.addEventListener('abort', cancel)

@@ -22,6 +22,9 @@ interface FrameOptions {
   encoder?: Encoder
 }
 
+/** A video that cannot be sought gives its frame at this time instead of a later one. */
+const MAX_UNSOUGHT_TIME_MS = 5000
+
 /** JPEG is always full-range BT.601. */
 const JPEG_FILTERS = ['scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=pc']
 
@@ -67,13 +70,13 @@ async function extractWithEngine(
     ...buildPictureFilters(input, frameSize, lutPath),
     ...JPEG_FILTERS,
   ]
+  const open = [...INPUT_WHITELIST_ARGUMENTS, '-i', await encoder.resolvePath(input.uri)]
   const sourceArguments = [
-    ...INPUT_WHITELIST_ARGUMENTS,
-    // Frames that follow an inexact seek are grey until the next keyframe.
-    ...(isSeekable(input) ? [] : ['-skip_frame', 'nokey']),
-    ...(timeMs > 0 ? ['-ss', `${timeMs}ms`] : []),
-    ...['-i', await encoder.resolvePath(input.uri), '-map', `0:${input.video.streamIndex}`],
-    ...['-vf', filters.join(',')],
+    // After the input, -ss decodes from the start instead of seeking.
+    ...(isSeekable(input)
+      ? ['-ss', `${timeMs}ms`, ...open]
+      : [...open, '-ss', `${Math.min(timeMs, MAX_UNSOUGHT_TIME_MS)}ms`]),
+    ...['-map', `0:${input.video.streamIndex}`, '-vf', filters.join(',')],
   ]
   await writeJpeg(encoder, sourceArguments, outputUri)
 }
@@ -97,7 +100,7 @@ export async function extractFrame(
       ? []
       : [() => extractWithSystem(services, input, options, frameSize)]),
     () => extractWithEngine(services, input, options, frameSize),
-    // A video that holds its last frame, or cannot be sought, may have no frame after timeMs.
+    // A video that holds its last frame may have no frame after timeMs.
     () => extractWithEngine(services, input, { ...options, timeMs: 0 }, frameSize),
   ]
   await fileStore.createDirectory(outputUri.slice(0, outputUri.lastIndexOf('/')))

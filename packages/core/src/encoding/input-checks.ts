@@ -1,7 +1,11 @@
-import { selectAudioTrack, type MediaInput } from '../media/media-input'
+import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
+import { isSeekable, selectAudioTrack, type MediaInput } from '../media/media-input'
 import { probeVideo } from '../media/probe-video'
 import type { FileInfo, FileStore, Services } from '../services'
+import { runCommand, type CommandContext } from './engine-command'
 import { JobError, MISSING_INPUT_MESSAGE } from './job-error'
+
+const MAX_UNPLANNED_MS = 1000
 
 async function getInputInfo(fileStore: FileStore, input: MediaInput): Promise<FileInfo> {
   const info = await fileStore.getInfo(input.uri)
@@ -36,5 +40,29 @@ export async function assertInputsUnchanged(
     if ((await getInputInfo(fileStore, input)).sizeBytes !== input.sizeBytes) {
       throw new JobError('media', `“${input.name}” changed while it was being read. Tap Retry.`)
     }
+  }
+}
+
+/**
+ * Throws a media error if an MPEG stream is longer than its two ends imply. That happens when its
+ * clock restarts part-way, and the encode would then leave footage out.
+ */
+export async function assertContinuousTimestamps(
+  context: CommandContext,
+  input: MediaInput,
+): Promise<void> {
+  if (isSeekable(input)) return
+  // Without -copyts, FFmpeg closes each jump, so its progress reaches the true length.
+  const args = [
+    ...[...INPUT_WHITELIST_ARGUMENTS, '-i', await context.encoder.resolvePath(input.uri)],
+    ...['-map', `0:${input.video.streamIndex}`, '-c', 'copy'],
+  ]
+  let trueDurationMs = 0
+  await runCommand(context, args, null, ({ processedMs }) => (trueDurationMs = processedMs))
+  if (trueDurationMs > input.video.durationMs + MAX_UNPLANNED_MS) {
+    throw new JobError(
+      'media',
+      `“${input.name}” holds several recordings whose times overlap. Convert it to MP4 first.`,
+    )
   }
 }

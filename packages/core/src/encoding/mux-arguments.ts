@@ -1,7 +1,14 @@
 import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
-import { getSelectedAudioTrack } from '../media/media-input'
+import { getSelectedAudioTrack, SAMPLES_PER_AAC_PACKET } from '../media/media-input'
+import { ENCODED_SAMPLE_RATE } from './audio-arguments'
 import { buildAacJoinFilter } from './audio-copy'
-import type { EncodePlan } from './encode-plan'
+import { getPlannedFrameCount, type EncodePlan } from './encode-plan'
+
+/** Upper bounds on what the sample tables and the rest of an MP4 index take. */
+const INDEX_BYTES_PER_FRAME = 56
+const INDEX_BYTES_PER_AUDIO_PACKET = 32
+const INDEX_BASE_BYTES = 32_000
+const MAX_RESERVED_FRACTION = 0.01
 
 export interface ConcatEntry {
   path: string
@@ -53,7 +60,6 @@ export function buildMuxArguments(
 ): string[] {
   const { clips, output, segments, settings } = plan
   const videoStreamIndex = segments.length > 0 ? 0 : clips[0]?.input.video.streamIndex
-  const isMatroska = settings.container === 'mkv'
   return [
     // Without -auto_convert 0, the demuxer rewrites H.264 with in-band parameter sets.
     ...['-copyts', '-f', 'concat', '-safe', '0', '-auto_convert', '0'],
@@ -61,7 +67,24 @@ export function buildMuxArguments(
     ...(audioPath ? [...INPUT_WHITELIST_ARGUMENTS, '-vn', '-i', audioPath] : []),
     ...['-map', `0:${videoStreamIndex}`, ...buildAudioMapArguments(plan), '-c', 'copy'],
     // Apple's players refuse the default tag, hev1.
-    ...(output.videoCodec === 'hevc' && !isMatroska ? ['-tag:v', 'hvc1'] : []),
-    ...(isMatroska ? [] : ['-movflags', '+faststart']),
+    ...(output.videoCodec === 'hevc' && settings.container !== 'mkv' ? ['-tag:v', 'hvc1'] : []),
   ]
+}
+
+/**
+ * Builds the options that put an MP4 or MOV index before the media data, so that a shared video
+ * can play while it downloads. Reserving its space saves writing the whole file a second time.
+ */
+export function buildIndexArguments(plan: EncodePlan, projectedSizeBytes: number): string[] {
+  const { clips, output, settings } = plan
+  if (settings.container === 'mkv') return []
+  const sampleRates = clips.map(({ input }) => getSelectedAudioTrack(input)?.sampleRate ?? 0)
+  const sampleCount = (Math.max(ENCODED_SAMPLE_RATE, ...sampleRates) * output.durationMs) / 1000
+  const reservedBytes =
+    INDEX_BASE_BYTES +
+    INDEX_BYTES_PER_FRAME * (getPlannedFrameCount(plan) ?? Infinity) +
+    INDEX_BYTES_PER_AUDIO_PACKET * Math.ceil(sampleCount / SAMPLES_PER_AAC_PACKET)
+  return reservedBytes <= MAX_RESERVED_FRACTION * projectedSizeBytes
+    ? ['-moov_size', `${reservedBytes}`]
+    : ['-movflags', '+faststart']
 }

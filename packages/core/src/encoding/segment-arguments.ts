@@ -37,19 +37,13 @@ function buildSeekArguments({ output }: EncodePlan, { input, firstFrameIndex }: 
  * Frames are numbered from the start of the clip wherever decoding begins, so the segments hold
  * exactly the frames of a single run.
  */
-function buildFilters(
-  plan: EncodePlan,
-  segment: Segment,
-  options: SegmentOptions,
-  isSought: boolean,
-) {
+function buildFilters(plan: EncodePlan, segment: Segment, options: SegmentOptions): string[] {
   const { input, firstFrameIndex } = segment
   const endFrameIndex = firstFrameIndex + (segment.frameCount ?? 0)
   return [
     `setpts=PTS-round(${input.video.startSeconds.toFixed(6)}/TB)`,
     ...buildDeinterlaceFilters(input),
-    // start_time fills the time before a late first frame.
-    `fps=${formatFrameRate(plan.output.frameRate)}${isSought ? '' : ':start_time=0'}`,
+    `fps=${formatFrameRate(plan.output.frameRate)}`,
     // The last frame is held while the sound continues.
     'tpad=stop=-1:stop_mode=clone',
     `trim=start_pts=${firstFrameIndex}:end_pts=${endFrameIndex}`,
@@ -82,10 +76,12 @@ export function buildSegmentArguments(
   if (plan.output.videoMode === 'copy') {
     return [...inputArguments, '-c:v', 'copy', '-video_track_timescale', `${REMUX_TIMESCALE}`]
   }
-  const seekArguments = buildSeekArguments(plan, segment)
   return [
-    ...['-copyts', ...seekArguments, ...inputArguments],
-    ...['-vf', buildFilters(plan, segment, options, seekArguments.length > 0).join(',')],
+    ...['-copyts', ...buildSeekArguments(plan, segment), ...inputArguments],
+    ...['-vf', buildFilters(plan, segment, options).join(',')],
+    // Fills in for a late first frame, and for the frame that is lost when FFmpeg rebuilds the
+    // filters at a change of size. The fps filter's start_time would start over at that point.
+    ...['-fps_mode', 'cfr'],
     ...buildEncodeArguments(plan, options.encoderName),
   ]
 }

@@ -1,9 +1,9 @@
 import { formatFrameSize } from '../formatting'
-import { getSelectedAudioTrack } from '../media/media-input'
+import { getSelectedAudioTrack, SAMPLES_PER_AAC_PACKET } from '../media/media-input'
 import { readMediaProperties } from '../media/media-properties'
 import { readProbeReport, type ProbeReport } from '../media/probe-report'
 import type { Encoder } from '../services'
-import type { EncodePlan } from './encode-plan'
+import { getPlannedFrameCount, type EncodePlan } from './encode-plan'
 
 const DURATION_TOLERANCE_MS = 200
 
@@ -38,16 +38,12 @@ export async function findAudioFault(
   { clips }: EncodePlan,
 ): Promise<string | null> {
   const [stream] = (await readProbeReport(encoder, uri, 'header'))?.streams ?? []
-  const actualMs = Math.round((stream?.duration ?? -1) * 1000)
-  return findDurationFault('audio duration', actualMs, (clips.at(-1)?.endSeconds ?? 0) * 1000)
-}
-
-function getPlannedFrameCount({ clips, segments }: EncodePlan): number | null {
-  const parts = segments.length > 0 ? segments : clips.map(({ input }) => input.video)
-  return parts.reduce<number | null>(
-    (sum, { frameCount }) => (sum === null || frameCount === null ? null : sum + frameCount),
-    0,
+  if (!stream?.nb_frames) return 'the file has no sound'
+  // Timestamps can look right around surplus or missing packets, so the packets are counted.
+  const actualMs = Math.round(
+    (1000 * stream.nb_frames * SAMPLES_PER_AAC_PACKET) / stream.sample_rate,
   )
+  return findDurationFault('audio duration', actualMs, (clips.at(-1)?.endSeconds ?? 0) * 1000)
 }
 
 function compareWithPlan(report: ProbeReport | null, plan: EncodePlan): (string | null)[] {

@@ -3,11 +3,18 @@ import type { EncodePlan } from './encode-plan'
 /** A CRF at or below this asks for quality over speed. */
 const MAX_HIGH_QUALITY_CRF = 20
 
-/** See docs/performance.md for how these were chosen. */
-export const X264_FAST_ARGUMENTS = [
-  ...['-preset', 'superfast'],
-  ...['-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=10'],
-]
+/** docs/performance.md has the measurements behind these. */
+const X264_FAST_PARAMETERS = [
+  // Keeps the parameter sets independent of a segment's content.
+  'stitchable=1',
+  // The macroblock tree saves over a third of the bits, and a short lookahead is enough for that.
+  'mbtree=1:rc-lookahead=3',
+  // These searches cost more time than the bits that they save are worth.
+  'bframes=0:weightp=0:partitions=i8x8',
+  // These cost no time, and win back the quality.
+  'aq-mode=2:qcomp=0.65:deblock=1,1',
+].join(':')
+export const X264_FAST_ARGUMENTS = ['-preset', 'superfast', '-x264-params', X264_FAST_PARAMETERS]
 const X264_HIGH_QUALITY_ARGUMENTS = ['-preset', 'fast', '-x264-params', 'stitchable=1']
 
 /** At CRF 23, 1080p at 30 fps gets 6.2 Mbit/s, a little below what phones record HEVC at. */

@@ -1,7 +1,12 @@
 import type { EncodeRun } from './encode-run'
 import { EngineError, runCommand } from './engine-command'
 import { assertInputsUnchanged } from './input-checks'
-import { buildConcatList, buildMuxArguments, type ConcatEntry } from './mux-arguments'
+import {
+  buildConcatList,
+  buildIndexArguments,
+  buildMuxArguments,
+  type ConcatEntry,
+} from './mux-arguments'
 import { findOutputFault } from './verification'
 import { AUDIO_FILE_NAME, getOutputFileName } from './work-manifest'
 
@@ -39,7 +44,10 @@ export async function writeOutput(run: EncodeRun): Promise<void> {
   await services.fileStore.write(listUri, buildConcatList(await resolveConcatEntries(run)))
   const audioUri = getAudioUri(run)
   const audioPath = audioUri && (await encoder.resolvePath(audioUri))
-  const args = buildMuxArguments(plan, await encoder.resolvePath(listUri), audioPath)
+  const args = [
+    ...buildMuxArguments(plan, await encoder.resolvePath(listUri), audioPath),
+    ...buildIndexArguments(plan, progress.getProjectedSizeBytes() ?? 0),
+  ]
 
   await directory.createFile(getOutputFileName(plan), async (partialUri) => {
     const { status, logLines } = await runCommand(run, args, partialUri, ({ processedMs }) =>

@@ -3,6 +3,7 @@ import type { Segment } from './encode-plan'
 import type { EncodeRun } from './encode-run'
 import { EngineError, runCommand } from './engine-command'
 import { assertInputDecoded } from './failure-diagnosis'
+import { assertContinuousTimestamps } from './input-checks'
 import { buildSegmentArguments } from './segment-arguments'
 import { prepareToneMappingLut } from './tone-mapping'
 import { readSegmentHeader } from './verification'
@@ -42,6 +43,7 @@ function writeSegment(
   const { directory, encoder, plan, services } = run
   const { fileName, input } = segment
   return directory.createFile(fileName, async (partialUri) => {
+    await assertContinuousTimestamps(run, input)
     const args = buildSegmentArguments(plan, segment, {
       encoderName,
       assFilter,

@@ -42,7 +42,7 @@ function findStandardRate(fps: number, tolerance: number): FrameRate | undefined
 interface FrameRateEvidence {
   /** Presentation times of a sample of the frames, in any order. */
   frameTimesSeconds: readonly number[]
-  /** ffprobe's `avg_frame_rate`, or 0. Pauses lower it. */
+  /** The frame count over the duration, or 0. Pauses lower it. */
   averageFps: number
   /** ffprobe's `r_frame_rate`, or 0. One short interval can raise it to 240. */
   baseFps: number

@@ -7,7 +7,7 @@ import {
   type ProbedStream,
   type ProbeReport,
 } from './probe-report'
-import { getEndSeconds, getPackets } from './stream-timing'
+import { getDemuxer, getEndSeconds, getPackets } from './stream-timing'
 
 const HDR_TRANSFERS: Record<string, VideoStream['hdrTransfer']> = {
   'arib-std-b67': 'hlg',
@@ -69,7 +69,8 @@ export function readVideoStream(report: ProbeReport, stream: ProbedStream): Vide
   const isInterlaced = INTERLACED_FIELD_ORDERS.includes(stream.field_order ?? '')
   const frameRate = getNominalFrameRate({
     frameTimesSeconds: packets.map((packet) => packet.timeSeconds),
-    averageFps: parseRatio(stream.avg_frame_rate),
+    // Other containers only guess it: a browser's WebM recording reports 1000.
+    averageFps: getDemuxer(report) === 'mov' ? parseRatio(stream.avg_frame_rate) : 0,
     baseFps: parseRatio(stream.r_frame_rate),
   })
   return {

@@ -12,7 +12,7 @@ export const FAKE_BILLING_OUTCOMES = [
 ] as const
 export type FakeBillingOutcome = (typeof FAKE_BILLING_OUTCOMES)[number]
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Selects how the store answers from now on. */
   setOutcome(outcome: FakeBillingOutcome): void
   /** Completes a purchase outside the app, as a parent's approval does. */

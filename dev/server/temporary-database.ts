@@ -4,7 +4,7 @@ import pg from 'pg'
 const ADMIN_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/postgres'
 const CONNECTION_TIMEOUT_MS = 5_000
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string
   url: string
   drop(): Promise<void>

@@ -68,7 +68,7 @@ describe('database outage', () => {
     expect(await sendRequest(server)).toMatchObject({ statusCode: 503 })
   })
 
-  test('a connection lost during a transaction gives 503', async () => {
+  test('a connection lost during a query gives 503', async () => {
     const server = await createTestServer(database)
     const lockingClient = await database.pool.connect()
     onTestFinished(() => lockingClient.release(true))

@@ -25,27 +25,7 @@ export function createPool(databaseUrl: string): pg.Pool {
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
   })
-  // An 'error' event without a listener ends the process. A lost connection needs no handling
-  // here: the query that uses it rejects, and the pool replaces it.
+  // An 'error' event without a listener ends the process. The pool replaces a lost idle connection.
   pool.on('error', () => {})
-  pool.on('connect', (client) => client.on('error', () => {}))
   return pool
-}
-
-export async function runTransaction<Result>(
-  pool: pg.Pool,
-  runQueries: (client: pg.PoolClient) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect()
-  try {
-    await client.query('BEGIN')
-    const result = await runQueries(client)
-    await client.query('COMMIT')
-    client.release()
-    return result
-  } catch (error) {
-    // Closing the connection rolls back, also when the database no longer answers.
-    client.release(true)
-    throw error
-  }
 }

@@ -38,7 +38,7 @@ function createPhonePipeline() {
       text(child.stderr),
       once(child, 'close'),
     ])
-    return { returnCode: child.exitCode, report, fragments: [{ level: 32, text: log }] }
+    return { returnCode: child.exitCode, report, fragments: [log] }
   }
 
   const createEncoder = createEncoderFactory({

@@ -30,7 +30,7 @@ function createHarness(overrides = {}) {
   })
   async function finishSession(sessionId, returnCode, text = '') {
     await flushPromises()
-    resolvers.get(sessionId)({ returnCode, fragments: [{ level: 16, text }] })
+    resolvers.get(sessionId)({ returnCode, fragments: [text] })
   }
   return { encoder: createEncoder(), createEncoder, mediaEncoder, events, finishSession }
 }
@@ -67,7 +67,7 @@ test("delivers to each encoder only its own session's log", async () => {
   void createEncoder().run([], undefined, (line) => secondLines.push(line))
   await flushPromises()
 
-  events.emit('onLog', { sessionId: 2, level: 32, text: 'preview\n' })
+  events.emit('onLog', { sessionId: 2, text: 'preview\n' })
 
   expect([firstLines, secondLines]).toEqual([[], ['preview']])
 })
@@ -102,7 +102,7 @@ test.each(['onLog', 'onStatistics'])('repeats a lost cancel at the next %s event
   encoder.cancel()
   mediaEncoder.cancelSession.mockClear()
 
-  events.emit(name, { sessionId: 1, level: 32, text: '' })
+  events.emit(name, { sessionId: 1, text: '' })
 
   expect(mediaEncoder.cancelSession).toHaveBeenCalledWith(1)
 })
@@ -146,10 +146,10 @@ test('fails with the cause in the log when the fonts cannot be installed', async
   })
 })
 
-test("a probe leaves the process's log level alone", async () => {
+test('a probe passes its arguments before the input', async () => {
   const { encoder, mediaEncoder } = createHarness()
 
-  await encoder.probe('/a.mp4', ['-v', 'quiet', '-show_format'])
+  await encoder.probe('/a.mp4', ['-show_format'])
 
   expect(mediaEncoder.probe).toHaveBeenCalledWith(['-show_format', '-i', '/a.mp4'])
 })

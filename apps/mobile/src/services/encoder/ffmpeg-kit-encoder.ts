@@ -1,7 +1,7 @@
 import type { Encoder, EncoderProgress, EncoderResult } from '@subweld/core/services'
 import type { MediaEncoderModule, SessionResult } from '../../../modules/media-encoder'
 import { runWithOpenDocuments, type DocumentAccess } from './document-inputs'
-import { createLogCollector, extractLogLevel } from './engine-log'
+import { createLogCollector } from './engine-log'
 
 const RUN_ARGUMENTS = ['-nostdin', '-nostats', '-stats_period', '0.25']
 const CANCELLED_RETURN_CODE = 255
@@ -53,8 +53,7 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
   }
 
   async function runCommand(command: Command, args: readonly string[]): Promise<EncoderResult> {
-    const { args: sessionArgs, maxLevel } = extractLogLevel([...RUN_ARGUMENTS, ...args])
-    const log = createLogCollector(maxLevel, command.onLogLine)
+    const log = createLogCollector(command.onLogLine)
 
     async function runSession(resolvedArgs: string[]): Promise<SessionResult> {
       command.sessionId = await mediaEncoder.createSession(resolvedArgs)
@@ -67,7 +66,7 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
       mediaEncoder.addListener('onLog', (event) => {
         if (event.sessionId !== command.sessionId) return
         sendCancel(command)
-        log.addFragment(event)
+        log.addFragment(event.text)
       }),
       mediaEncoder.addListener('onStatistics', ({ sessionId, timeMs, frameCount, sizeBytes }) => {
         if (sessionId !== command.sessionId) return
@@ -83,14 +82,14 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
       await dependencies.prepareFonts()
       const { returnCode, fragments } = await runWithOpenDocuments(
         documentAccess,
-        sessionArgs,
+        [...RUN_ARGUMENTS, ...args],
         (resolvedArgs) => trackSession(() => runSession(resolvedArgs)),
       )
       const logLines = log.finish(fragments)
       return { status: getRunStatus(returnCode, logLines), logLines }
     } catch (error) {
       // A deleted input or a full disk fails the command, as it would inside FFmpeg.
-      log.addFragment({ level: 0, text: String(error) })
+      log.addFragment(String(error))
       return { status: 'failed', logLines: log.finish([]) }
     } finally {
       subscriptions.forEach((subscription) => subscription.remove())
@@ -108,7 +107,7 @@ export function createEncoderFactory(dependencies: EncoderDependencies): () => E
         try {
           const { returnCode, report } = await runWithOpenDocuments(
             documentAccess,
-            [...extractLogLevel(args).args, '-i', resolvePath(uri)],
+            [...args, '-i', resolvePath(uri)],
             (resolvedArgs) => trackSession(() => mediaEncoder.probe(resolvedArgs)),
           )
           return { isSuccessful: returnCode === 0, output: report }

@@ -78,6 +78,16 @@ test('starts an expired task again, at its progress, when the user returns', asy
   expect(task.start).toHaveBeenLastCalledWith('harbour_sub', '50% done', 500)
 })
 
+test('starts a refused task when the user returns', async () => {
+  const { task, execution, enterForeground } = createHarness()
+  task.start.mockRejectedValueOnce(new Error('startForeground() not allowed'))
+  await execution.start(STATUS)
+
+  await enterForeground()
+
+  expect(task.start).toHaveBeenCalledTimes(2)
+})
+
 test('leaves a running task alone when the user returns', async () => {
   const { task, execution, enterForeground } = createHarness()
   await execution.start(STATUS)

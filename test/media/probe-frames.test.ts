@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import { extractFrame } from '@subweld/core/encoding'
 import { TEMPORARY_DIRECTORY_URI } from '@subweld/core/files'
 import { importVideo } from '@subweld/core/media'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { getPixel, readFrame, runFfmpeg } from '../support/media-analysis'
 import { expectPicture } from '../support/media-assertions'
 import { createPickedFile, getFixturePath } from '../support/media-fixtures'
@@ -24,6 +24,17 @@ test.each([
 
   expect(await readFrame(getPath(thumbnailUri!))).toMatchObject({ width, height })
   await expectPicture(getPath(thumbnailUri!), 0)
+})
+
+test('HDR clips that are picked together share one tone-mapping table', async () => {
+  const { services } = createPipeline()
+  const write = vi.spyOn(services.fileStore, 'write')
+  const file = createPickedFile(getFixturePath('hdr_hlg_10bit.mp4'))
+
+  const inputs = await Promise.all([importVideo(services, file), importVideo(services, file)])
+
+  expect(inputs.map((input) => input.thumbnailUri)).not.toContain(null)
+  expect(write).toHaveBeenCalledOnce()
 })
 
 test('extracts the frame at the given time', async () => {

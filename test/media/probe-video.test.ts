@@ -108,6 +108,22 @@ test.each(['mp4', 'mkv', 'ts'])('reads only the two ends of a long %s file', asy
   expect(packetCounts[0]).toBeLessThan(400)
 })
 
+test('runs at most 4 probes at a time', async () => {
+  let [activeCount, peakCount] = [0, 0]
+  const wrapEncoder = (encoder: Encoder): Encoder => ({
+    ...encoder,
+    probe(uri, args) {
+      peakCount = Math.max(peakCount, ++activeCount)
+      return encoder.probe(uri, args).finally(() => activeCount--)
+    },
+  })
+  const { probe } = createPipeline({ wrapEncoder })
+
+  await Promise.all(Array.from({ length: 8 }, () => probe('baseline')))
+
+  expect(peakCount).toBe(4)
+})
+
 test.each([
   ['baseline', []],
   ['landscape_640x360', ['size']],

@@ -15,7 +15,7 @@ import { writeAudio } from './write-audio'
 import { writeOutput } from './write-output'
 import { ParameterSetError, writeSegments } from './write-segments'
 
-export interface EncodeOptions {
+interface EncodeOptions {
   /** Holds the segments between runs. The encode touches only its `encode` subdirectory. */
   workDirectoryUri: string
   signal: AbortSignal
@@ -26,7 +26,7 @@ export interface EncodeOptions {
   segmentDurationSeconds?: number
 }
 
-export interface EncodeResult {
+interface EncodeResult {
   /** A verified file inside the work directory. */
   outputUri: string
   sizeBytes: number

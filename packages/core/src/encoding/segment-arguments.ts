@@ -8,7 +8,7 @@ import { buildVideoCodecArguments } from './video-codec-arguments'
 const SEEK_MARGIN_SECONDS = 1
 const REMUX_TIMESCALE = 90_000
 
-export interface SegmentOptions {
+interface SegmentOptions {
   encoderName: string
   inputPath: string
   /** The tone-mapping table of an HDR input. */

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { TEMPORARY_DIRECTORY_URI } from '../files'
 import type { VideoStream } from '../media/media-input'
 import type { Encoder, Services } from '../services'
@@ -84,19 +85,22 @@ export function buildToneMappingLut(transfer: HdrTransfer): string {
   return `${lines.join('\n')}\n`
 }
 
+/** Clips that are picked together would each build the table, and replace one that is in use. */
+const limitLutWrites = pLimit(1)
+
 /** Returns the engine path of the table for `video`, written on first use; null for SDR video. */
 export async function prepareToneMappingLut(
-  { createId, fileStore }: Pick<Services, 'createId' | 'fileStore'>,
+  { fileStore }: Pick<Services, 'fileStore'>,
   encoder: Encoder,
   { hdrTransfer }: VideoStream,
 ): Promise<string | null> {
   if (!hdrTransfer) return null
   const lutUri = `${TEMPORARY_DIRECTORY_URI}/${hdrTransfer}-to-bt709.cube`
-  if (!(await fileStore.getInfo(lutUri))) {
-    // A concurrent command must never read half a table.
-    const partialUri = `${TEMPORARY_DIRECTORY_URI}/${createId()}`
-    await fileStore.write(partialUri, buildToneMappingLut(hdrTransfer))
-    await fileStore.move(partialUri, lutUri)
-  }
+  await limitLutWrites(async () => {
+    if (await fileStore.getInfo(lutUri)) return
+    // A failed write must not leave half a table under the final name.
+    await fileStore.write(`${lutUri}.partial`, buildToneMappingLut(hdrTransfer))
+    await fileStore.move(`${lutUri}.partial`, lutUri)
+  })
   return encoder.resolvePath(lutUri)
 }

@@ -7,7 +7,7 @@ import { getPlannedFrameCount, type EncodePlan } from './encode-plan'
 
 const DURATION_TOLERANCE_MS = 200
 
-export interface SegmentHeader {
+interface SegmentHeader {
   frameCount: number
   parameterSetHash: string
 }

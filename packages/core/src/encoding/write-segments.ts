@@ -8,7 +8,7 @@ import { buildSegmentArguments } from './segment-arguments'
 import { prepareToneMappingLut } from './tone-mapping'
 import { readSegmentHeader } from './verification'
 
-export interface SegmentSettings {
+interface SegmentSettings {
   encoderName: string
   assFilter: string | null
   inspectLog?: (logLines: string[]) => Promise<void>

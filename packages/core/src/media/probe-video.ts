@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { JobError, MISSING_INPUT_MESSAGE } from '../encoding/job-error'
 import { formatFrameSize } from '../formatting'
 import type { PickedFile, Services } from '../services'
@@ -7,6 +8,9 @@ import { readProbeReport } from './probe-report'
 
 const MAX_SIDE_PIXELS = 8192
 const MAX_DURATION_HOURS = 12
+
+/** Each probe decodes a frame, so 20 at once would take more memory than an encode. */
+const limitProbes = pLimit(4)
 
 function assertWithinLimits(properties: MediaProperties): void {
   if (Math.max(properties.width, properties.height) > MAX_SIDE_PIXELS) {
@@ -27,7 +31,7 @@ export async function probeVideo(
 ): Promise<MediaInput> {
   const fileInfo = await services.fileStore.getInfo(uri)
   if (!fileInfo) throw new JobError('media', MISSING_INPUT_MESSAGE)
-  const report = await readProbeReport(services.createEncoder(), uri, 'edges')
+  const report = await limitProbes(() => readProbeReport(services.createEncoder(), uri, 'edges'))
   const properties = readMediaProperties(report)
   assertWithinLimits(properties)
   return {

@@ -3,7 +3,7 @@ import type { ProbedStream, ProbeReport } from './probe-report'
 
 const MAX_MISSING_SECONDS = 0.2
 
-export interface Packet {
+interface Packet {
   timeSeconds: number
   endSeconds: number
   isKeyframe: boolean

@@ -32,6 +32,8 @@ export const CODEC_PARAMETERS = createSet(`
   log-level stitchable repeat-headers keyint min-keyint open-gop scenecut bframes b-adapt ref subme
   me rc-lookahead mbtree trellis weightp mixed-refs 8x8dct partitions aq-mode psy-rd cabac deblock
   pools frame-threads info colorprim transfer colormatrix range
+  qcomp aq-strength merange direct no-fast-pskip fast-pskip weightb b-pyramid psy ipratio pbratio
+  chroma-qp-offset sliced-threads lookahead-threads sync-lookahead threads qpmin qpmax nr no-deblock
 `)
 
 export const FORMATS = createSet('concat lavfi mp4 mov matroska image2 mjpeg jpeg_pipe null')

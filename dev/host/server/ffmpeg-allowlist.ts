@@ -22,7 +22,7 @@ export const VALUE_OPTIONS = createSet(`
   -max_interleave_delta -color_primaries -color_trc -colorspace -color_range -sws_flags -update
   -probesize -analyzeduration -skip_frame -err_detect -strict -enc_time_base -aspect -discard
   -of -print_format -show_entries -select_streams -read_intervals -show_data_hash
-  -seek_timestamp -chroma_sample_location
+  -seek_timestamp -chroma_sample_location -moov_size
 `)
 
 export const FILTER_OPTIONS = createSet('-vf -af -filter -filter_complex')

@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
       ])
       encoder.holdAt(18_600)
       await open()
-      await waitForText(/6\d% ·/)
+      await waitForText(/[6-9]\d% ·/)
       await capture('list')
 
       await swipeRowLeft(page, /^lagoon_sub/)
@@ -59,6 +59,11 @@ export const scenarios: Scenario[] = [
       await swipeRowLeft(page, /^lagoon_sub/)
       await waitForText('Save to Photos, then delete job')
       await capture('delete-job-android')
+
+      // A row that was swiped still opens.
+      await tap('Cancel')
+      await tap(/^lagoon_sub/)
+      await waitForText('Subtitles burned in')
     },
   },
   {

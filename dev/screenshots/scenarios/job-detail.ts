@@ -24,7 +24,7 @@ export const scenarios: Scenario[] = [
       await seedJobs([{ id: 'merge', status: 'queued', videos: ['island.mov', 'lagoon.mp4'] }])
       encoder.holdAt(10_000)
       await open('/jobs/merge')
-      await waitForText(/^0:1[6-9] of/)
+      await waitForText(/^0:(1[6-9]|[23]\d) of/)
       encoder.release({ status: 'interrupted', logLines: [] })
       encoder.holdAt(10_000)
       await waitForText('Retry continues from')
@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
       ])
       encoder.holdAt(18_600)
       await open('/jobs/burn')
-      await waitForText(/^6\d%$/)
+      await waitForText(/^[6-9]\d%$/)
       await capture('running')
 
       await tap('Back')

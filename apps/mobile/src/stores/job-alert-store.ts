@@ -1,6 +1,7 @@
 import type { Job, JobQueue } from '@subweld/core/jobs'
 import type { JobNotification, Notifier } from '@subweld/core/services'
 import { createStore } from 'zustand/vanilla'
+import { getSuccessTitle } from './job-outputs'
 
 export interface JobAlert extends JobNotification {
   tone: 'success' | 'danger'
@@ -16,8 +17,7 @@ interface JobAlertState {
 
 export function createFinishedAlert(job: Job): JobAlert {
   if (job.status === 'succeeded') {
-    const result = job.type === 'burn' ? 'Subtitles burned in' : 'Videos joined'
-    const body = `${result}. Tap to open.`
+    const body = `${getSuccessTitle(job)}. Tap to open.`
     return { jobId: job.id, tone: 'success', title: `${job.name} is done`, body }
   }
   const body = job.errorMessage ?? 'Tap to see what went wrong.'

@@ -25,3 +25,7 @@ export async function saveOutputToPhotos(fileExporter: FileExporter, job: Job): 
   const output = getJobOutput(job)
   if (output) await fileExporter.saveToPhotos(output.uri, output.fileName)
 }
+
+export function getSuccessTitle(job: Job): string {
+  return job.type === 'burn' ? 'Subtitles burned in' : 'Videos joined'
+}

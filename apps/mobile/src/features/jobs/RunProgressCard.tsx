@@ -16,6 +16,7 @@ function formatStage({ stage, processedMs, totalMs }: RunProgress): string {
 }
 
 function formatSpeed(speed: number): string {
+  if (speed < 0.1) return `${speed.toFixed(2)}×`
   return `${speed.toFixed(speed < 10 ? 1 : 0)}×`
 }
 

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
+import { getSuccessTitle } from '@/stores/job-outputs'
 import { formatRunTime } from './job-labels'
 import { JobDetailLayout } from './JobDetailLayout'
 import { OutputActions } from './OutputActions'
@@ -33,7 +34,7 @@ function OutputNotice({ job, hasOutputFile }: { job: Job; hasOutputFile: boolean
     const message = `The folder “${job.outputDirectory?.name}” couldn’t be reached, so ${fileName} was kept in App documents.`
     return <Notice tone="warning" title="Saved in App documents instead" message={message} />
   }
-  const title = job.type === 'burn' ? 'Subtitles burned in' : 'Videos joined'
+  const title = getSuccessTitle(job)
   return (
     <Notice tone="success" title={title} message={`Saved as ${fileName} in ${directoryName}.`} />
   )

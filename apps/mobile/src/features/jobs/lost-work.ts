@@ -8,6 +8,6 @@ import { getTotalDurationMs } from '@subweld/core/media'
 export function estimateLostWorkMs(job: Job, runProgress: RunProgress | null): number {
   const resumedMs = (runProgress?.resumedProgress ?? job.progress) * getTotalDurationMs(job.inputs)
   // Without a measured speed, the earlier runs are taken to have encoded in real time.
-  const speed = runProgress?.speed ?? job.speed ?? 1
+  const speed = job.speed ?? 1
   return (runProgress?.elapsedMs ?? 0) + resumedMs / speed
 }

@@ -6,7 +6,7 @@ import { generateSamples } from '../samples/generate-samples'
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
-export interface Bundler {
+interface Bundler {
   origin: string
   close(): Promise<void>
 }

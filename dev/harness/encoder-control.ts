@@ -1,7 +1,7 @@
 import type { Encoder, EncoderProgress, EncoderResult } from '@subweld/core/services'
 
 /** Paces the real FFmpeg, so that a state that lasts a moment can be examined. */
-export interface EncoderControl {
+interface EncoderControl {
   /** Reads inputs at `speed` times real time. */
   limitSpeed(speed: number): void
   /** The next video command to reach `processedMs` of output stays there until released or cancelled. */

@@ -11,7 +11,7 @@ import { getJobUris, getTrackDirectoryUri } from '../../packages/core/src/jobs/j
 import type { HostServices } from '../host/host-services'
 
 /** A stored job. By default, a succeeded burn of dolomites.mp4 whose output plays. */
-export interface JobSeed extends Partial<Job> {
+interface JobSeed extends Partial<Job> {
   /** Sample names. More than one makes a merge. `{ sample, ...changes }` alters the stored input. */
   videos?: (string | ({ sample: string } & Partial<MediaInput>))[]
   subtitleChanges?: Partial<SubtitleFile>

@@ -117,7 +117,7 @@ async function createPage(
     },
   })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
-  const script = fs.readFileSync(path.join(__dirname, 'notification-center.js'), 'utf8')
+  const script = fs.readFileSync(require.resolve('./notification-center.js'), 'utf8')
   await context.addInitScript(
     `initialNotificationPermission = '${notificationPermission}'\n${script}`,
   )

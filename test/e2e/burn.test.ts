@@ -61,7 +61,7 @@ test('Acceptance check 2: Successful burn', async () => {
   const percentages = await readPercentages()
   expect(percentages).toEqual([...percentages].sort((first, second) => first - second))
   expect(new Set(percentages).size).toBeGreaterThan(3)
-  expect(percentages.at(-1)).toBeGreaterThan(90)
+  expect(percentages.at(-1)).toBe(100)
 
   // The sample's first two cues are from 1 s to 4 s and from 5 s to 8 s.
   const [outputPath] = listAppFiles(session, 'documents')

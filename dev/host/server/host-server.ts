@@ -25,7 +25,7 @@ interface HostServerOptions {
   onForbidden?(error: Error): void
 }
 
-export interface HostServer {
+interface HostServer {
   port: number
   token: string
   /** The app's address, with the parameters that connect it to this server. */

@@ -8,7 +8,7 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
 const PREFERRED_PORT = 8081
 const POLL_INTERVAL_MS = 200
 
-export interface Metro {
+interface Metro {
   origin: string
   /** Resolves when the bundler has exited. Its own error output says why. */
   exited: Promise<unknown>

@@ -3,10 +3,7 @@ import forge from 'node-forge'
 
 export const DEV_APPLICATION_ID = 'app.subweld.fake'
 
-/**
- * The dev key is public. It has 1024 bits because a production server refuses to start with a key
- * of fewer than 2048, so it cannot be trusted there by mistake.
- */
+/** The dev key is public. A production server recognises its fingerprint and refuses to start. */
 export const DEV_PRIVATE_KEY_PEM = `-----BEGIN RSA PRIVATE KEY-----
 MIICWwIBAAKBgQDLf7Szv7lmN6FYkfcHFL+DwJg7391B2ZD64F+WzrOxa5HHo++o
 ZdZh7eoeObA3diyhZG96sOogqgEo9sLorjs0IOSTt3rRCEOFvcQa8OYV3y6ppKPv

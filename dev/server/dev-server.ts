@@ -15,8 +15,8 @@ interface DevServerOptions {
   host?: string
 }
 
-/** Stores the test orders afresh, so that every start has all of their installs free. */
-async function resetTestOrders(databaseUrl: string): Promise<void> {
+/** Every start has the test orders with all of their installs free, and no rate-limited client. */
+async function resetTestData(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl)
   try {
     const orderNos = [TEST_ORDER_NOS.restorable, TEST_ORDER_NOS.revoked]
@@ -29,6 +29,7 @@ async function resetTestOrders(databaseUrl: string): Promise<void> {
        VALUES ('sandbox', $1, NULL), ('sandbox', $2, now()) ON CONFLICT DO NOTHING`,
       orderNos,
     )
+    await pool.query('DELETE FROM restore_failures')
   } finally {
     await pool.end()
   }
@@ -44,7 +45,7 @@ export async function startDevServer({ databaseUrl, port, host = '127.0.0.1' }: 
     logLevel: 'warn',
   })
   await server.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/ })
-  await resetTestOrders(databaseUrl)
+  await resetTestData(databaseUrl)
   const url = await server.listen({ host, port })
   return { url, close: () => server.close() }
 }

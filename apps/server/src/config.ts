@@ -3,9 +3,6 @@ import fs from 'node:fs'
 import { z } from 'zod'
 import type { ReceiptTrust } from './receipts/receipt-trust'
 
-/** Google Play issues 2048-bit keys. The development key is shorter, so this also excludes it. */
-const MIN_RSA_KEY_BITS = 2048
-
 export interface ServerConfig extends ReceiptTrust {
   databaseUrl: string
   host: string
@@ -31,8 +28,13 @@ function parseBase64PublicKey(text: string): KeyObject {
   return createPublicKey({ key: Buffer.from(text, 'base64'), format: 'der', type: 'spki' })
 }
 
+function isAddressList(text: string): boolean {
+  const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  return text.split(',').every((address) => addressSchema.safeParse(address.trim()).success)
+}
+
 const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATABASE_URL: z.string('Required').regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   STORE_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
 })
 
@@ -41,16 +43,16 @@ const serverSettingsSchema = databaseSettingsSchema
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-    TRUSTED_PROXIES: z.string().optional(),
-    APPLICATION_ID: z.string(),
+    TRUSTED_PROXIES: z
+      .string()
+      .refine(isAddressList, 'Expected comma-separated IP addresses or CIDR ranges')
+      .optional(),
+    APPLICATION_ID: z.string('Required'),
     GOOGLE_PLAY_PUBLIC_KEY: createParsedSetting(
       parseBase64PublicKey,
       'Expected the Base64 public key from Play Console',
     )
-      .refine(
-        (key) => (key.asymmetricKeyDetails?.modulusLength ?? 0) >= MIN_RSA_KEY_BITS,
-        `Expected an RSA key of at least ${MIN_RSA_KEY_BITS} bits`,
-      )
+      .refine((key) => key.asymmetricKeyType === 'rsa', 'Expected an RSA key')
       .optional(),
     APPLE_ROOT_CERTIFICATE_PATH: createParsedSetting(
       (filePath) => new X509Certificate(fs.readFileSync(filePath)),

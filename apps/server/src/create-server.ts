@@ -5,6 +5,7 @@ import { createOrderRepository } from './database/order-repository'
 import { deleteExpiredFailures, FAILURE_WINDOW_SECONDS } from './database/restore-failures'
 import { addEntitlementRoutes } from './entitlement-routes'
 import { handleError } from './handle-error'
+import { assertNoDevKeyInProduction } from './receipts/dev-key'
 
 const MAX_BODY_BYTES = 32 * 1024
 const REQUEST_TIMEOUT_MS = 15_000
@@ -24,6 +25,7 @@ function closeConnectionsOnShutdown(server: FastifyInstance): void {
 export async function createServer(
   config: Omit<ServerConfig, 'host' | 'port'>,
 ): Promise<FastifyInstance> {
+  assertNoDevKeyInProduction(config)
   const server = fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -25,6 +25,8 @@ describe('bad input', () => {
     ['restore', { installId, orderNo: 12 }],
     ['restore', { installId, orderNo: '   ' }],
     ['restore', { installId, orderNo: 'GPA\0' }],
+    ['restore', { installId, orderNo: "' OR '1'='1" }],
+    ['restore', { installId, orderNo: 'GPA.%' }],
     ['restore', { installId, orderNo: '1'.repeat(65) }],
     ['purchase', { installId, receipt: 'text' }],
     ['purchase', { installId, receipt: { store: 'amazon' } }],
@@ -51,6 +53,13 @@ describe('database outage', () => {
        WHERE datname = '${database.name}' AND usename = current_user`,
     )
 
+  /** Makes every query on the orders wait until the test ends. */
+  async function lockOrders() {
+    const lockingClient = await database.pool.connect()
+    onTestFinished(() => lockingClient.release(true))
+    await lockingClient.query('BEGIN; LOCK TABLE orders')
+  }
+
   async function startOutage() {
     await setConnectionsAllowed(false)
     onTestFinished(() => setConnectionsAllowed(true))
@@ -70,9 +79,7 @@ describe('database outage', () => {
 
   test('a connection lost during a query gives 503', async () => {
     const server = await createTestServer(database)
-    const lockingClient = await database.pool.connect()
-    onTestFinished(() => lockingClient.release(true))
-    await lockingClient.query('BEGIN; LOCK TABLE orders')
+    await lockOrders()
 
     const response = server.restore(ORDER_NO)
     await vi.waitUntil(async () => {
@@ -84,6 +91,18 @@ describe('database outage', () => {
     }, 10_000)
 
     expect(await response).toMatchObject({ statusCode: 503 })
+  })
+
+  test('a restore that times out is cancelled, so it binds no install later', async () => {
+    const server = await createTestServer(database)
+    await lockOrders()
+
+    expect(await server.restore(ORDER_NO)).toMatchObject({ statusCode: 503 })
+
+    const { rowCount: waitingQueryCount } = await database.pool.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    )
+    expect(waitingQueryCount).toBe(0)
   })
 
   test('the server recovers when the database returns', async () => {

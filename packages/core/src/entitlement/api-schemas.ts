@@ -16,7 +16,7 @@ export const orderNoSchema = z
   .toUpperCase()
   .min(1, 'Enter your order number.')
   .max(MAX_ORDER_NO_LENGTH, `An order number has at most ${MAX_ORDER_NO_LENGTH} characters.`)
-  .regex(/^[ -~]*$/, 'An order number has only letters A to Z, digits, dots and hyphens.')
+  .regex(/^[A-Z0-9.-]*$/, 'An order number has only letters A to Z, digits, dots and hyphens.')
 
 export const restoreRequestSchema = z.object({ installId: z.uuid(), orderNo: orderNoSchema })
 export type RestoreRequest = z.infer<typeof restoreRequestSchema>

@@ -150,6 +150,14 @@ describe('restore from the store account', () => {
     expect(await screen.findByText('Purchased')).toBeOnTheScreen()
   })
 
+  test('disables Buy until the store has answered', async () => {
+    await renderPremium({ ...createFakeBilling(), restoreFromStore: () => new Promise(() => {}) })
+
+    await pressButton('Restore purchase')
+
+    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeDisabled()
+  })
+
   test('says when the account has no purchase', async () => {
     await renderPremium()
 
@@ -177,6 +185,41 @@ describe('restore by order number', () => {
 
     expect(await screen.findByText('Enter your order number.')).toBeOnTheScreen()
     expect(billing.restore).not.toHaveBeenCalled()
+  })
+
+  test('text pasted with the number shows an error and costs no attempt', async () => {
+    const billing = createBillingWithServer('refused')
+    await renderPremium(billing)
+
+    await restoreOrder(`Order number: ${ORDER_NO}`)
+
+    expect(await screen.findByText(/has only letters/)).toBeOnTheScreen()
+    expect(billing.restore).not.toHaveBeenCalled()
+  })
+
+  test('editing a refused number removes the refusal', async () => {
+    await renderPremium(createBillingWithServer('refused'))
+    await restoreOrder(ORDER_NO)
+    await screen.findByText('This order can’t be restored')
+
+    fireEvent.changeText(screen.getByLabelText('Order number'), 'GPA.12')
+
+    expect(screen.queryByText('This order can’t be restored')).toBeNull()
+  })
+
+  test('a restore that the phone could not store can be saved again', async () => {
+    const { services } = await renderPremium(createBillingWithServer('active'))
+    const setItem = jest
+      .spyOn(services.storage, 'setItem')
+      .mockRejectedValue(new Error('Disk full'))
+    await restoreOrder(ORDER_NO)
+    await screen.findByText('Premium couldn’t be saved on this phone')
+    setItem.mockRestore()
+
+    await pressButton('Save again')
+
+    await waitFor(() => expect(screen.queryByText(/couldn’t be saved/)).toBeNull())
+    expect(await services.storage.getItem('subweld:entitlement')).toContain('"premium":true')
   })
 
   test('a refused order sets the status refused', async () => {

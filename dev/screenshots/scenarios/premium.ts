@@ -1,3 +1,5 @@
+import fs from 'node:fs'
+import path from 'node:path'
 import type { Scenario, ScenarioContext } from '../scenario'
 
 /** Playwright answers every request to this address, so no server runs. */
@@ -101,6 +103,21 @@ export const scenarios: Scenario[] = [
       await tap('Restore')
       await waitForText('Purchased')
       await capture('purchased')
+    },
+  },
+  {
+    name: 'save-failure',
+    async run(context) {
+      const { tap, waitForText, capture, dataDirectory } = context
+      await openPremium(context)
+      // A file in place of the storage directory makes every write fail.
+      const storagePath = path.join(dataDirectory, 'storage')
+      fs.rmSync(storagePath, { recursive: true, force: true })
+      fs.writeFileSync(storagePath, '')
+
+      await tap(BUY_LABEL)
+      await waitForText('Save again')
+      await capture('purchased-not-saved')
     },
   },
 ]

@@ -100,3 +100,14 @@ test('a failed save is reported and leaves premium unlocked', async () => {
 
   expect(store.getState()).toMatchObject({ hasSaveFailed: true, entitlement: { premium: true } })
 })
+
+test('a failed save is repeated when the store reports the purchase again', async () => {
+  const storage = createStorage()
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'))
+  const billing = createFakeBilling()
+  await (await launchStore({ storage, billing })).getState().buy()
+
+  billing.completePurchase()
+
+  expect((await launchStore({ storage })).getState().entitlement.premium).toBe(true)
+})

@@ -15,6 +15,8 @@ interface EntitlementState extends EntitlementRecord {
   hasSaveFailed: boolean
   /** Loads the stored record. It never waits for the store or the server. */
   initialize(): Promise<void>
+  /** Stores the current record and updates `hasSaveFailed`. Never rejects. */
+  saveRecord(): Promise<void>
   buy(): Promise<void>
   restoreFromStore(): Promise<void>
   restoreByOrderNo(orderNo: string): Promise<void>
@@ -30,17 +32,12 @@ export function createEntitlementStore(
 
   return createStore<EntitlementState>()((set, get) => {
     async function dispatchEvent(event: EntitlementEvent): Promise<void> {
-      const { entitlement, registration } = get()
+      const { entitlement, registration, hasSaveFailed } = get()
       const previousRecord = { entitlement, registration }
       const record = applyEntitlementEvent(previousRecord, event)
-      if (record === previousRecord) return
+      if (record === previousRecord && !hasSaveFailed) return
       set(record)
-      try {
-        await storedRecord.save(record)
-        set({ hasSaveFailed: false })
-      } catch {
-        set({ hasSaveFailed: true })
-      }
+      await get().saveRecord()
     }
 
     async function confirmPurchase(receipt: Receipt): Promise<void> {
@@ -59,6 +56,16 @@ export function createEntitlementStore(
         if (record) set(record)
         billing.addPurchaseListener((receipt) => void confirmPurchase(receipt))
         void get().registerPendingPurchase()
+      },
+
+      async saveRecord() {
+        const { entitlement, registration } = get()
+        try {
+          await storedRecord.save({ entitlement, registration })
+          set({ hasSaveFailed: false })
+        } catch {
+          set({ hasSaveFailed: true })
+        }
       },
 
       async buy() {

@@ -27,12 +27,18 @@ export function OfferScreen() {
   const [isRestoreSheetOpen, setIsRestoreSheetOpen] = useState(false)
   const [orderNo, setOrderNo] = useState(() => store.getState().entitlement.orderNo ?? '')
 
+  const isRestoring = actions.runningAction !== null && actions.runningAction !== 'buy'
   const priceNoticeCode = price.status === 'unavailable' ? 'price_unavailable' : null
   const noticeCode = actions.noticeCode ?? priceNoticeCode
 
   function openRestoreSheet() {
     actions.clearNotice()
     setIsRestoreSheetOpen(true)
+  }
+
+  function changeOrderNo(text: string) {
+    actions.clearNotice()
+    setOrderNo(text)
   }
 
   const headerAction = (
@@ -57,6 +63,7 @@ export function OfferScreen() {
         <Button
           label={price.status === 'loaded' ? `Buy for ${price.text}` : 'Loading price'}
           isBusy={price.status === 'loading' || actions.runningAction === 'buy'}
+          isDisabled={isRestoring}
           onPress={actions.buy}
         />
       )}
@@ -85,8 +92,8 @@ export function OfferScreen() {
         <RestoreSheet
           orderNo={orderNo}
           noticeCode={actions.noticeCode}
-          isRestoring={actions.runningAction !== null}
-          onChangeOrderNo={setOrderNo}
+          isRestoring={isRestoring}
+          onChangeOrderNo={changeOrderNo}
           onRestore={actions.restoreByOrderNo}
           onClose={() => setIsRestoreSheetOpen(false)}
         />

@@ -12,9 +12,8 @@ import { PremiumFeatureList } from './PremiumFeatureList'
 import { PremiumLayout } from './PremiumLayout'
 
 export function PurchasedScreen() {
-  const { entitlement, registration, hasSaveFailed, registerPendingPurchase } = useStore(
-    useStores().entitlement,
-  )
+  const { entitlement, registration, hasSaveFailed, saveRecord, registerPendingPurchase } =
+    useStore(useStores().entitlement)
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility('Premium is unlocked')
     // The user may be here to copy the order number, which works only once it is registered.
@@ -33,8 +32,10 @@ export function PurchasedScreen() {
         <Notice
           tone="warning"
           title="Premium couldn’t be saved on this phone"
-          message="Free some space. If it’s locked next time, restore it at no charge."
-        />
+          message="Free some space, then save again. If it’s locked next time, restore it at no charge."
+        >
+          <Button label="Save again" variant="secondary" isCompact onPress={saveRecord} />
+        </Notice>
       )}
       {entitlement.orderNo && registration ? (
         <>

@@ -166,6 +166,33 @@ test('lets a premium user re-encode matching clips', async () => {
   expect((await startJob(app)).forcesReencode).toBe(true)
 })
 
+test('re-encodes matching clips when a premium user confirms a setting that needs it', async () => {
+  await renderMergeOutput({ services: createPremiumServices() })
+
+  await pressButton('Quality (CRF), Original')
+  await pressButton('Re-encode with this setting')
+
+  expect(screen.getByRole('button', { name: 'Quality (CRF), 23' })).toBeOnTheScreen()
+  expect(screen.getByRole('switch', { name: 'Re-encode clips' })).toBeChecked()
+})
+
+test('still copies matching clips when the user dismisses such a setting', async () => {
+  await renderMergeOutput({ services: createPremiumServices() })
+
+  await pressButton('Quality (CRF), Original')
+  await pressButton('Dismiss')
+
+  expect(screen.getByText('Copied without re-encoding')).toBeOnTheScreen()
+})
+
+test('shows the audio bitrate as a limit when the sound is copied', async () => {
+  await renderBurnOutput({ services: createPremiumServices() })
+
+  await selectOption('Audio bitrate', 3)
+
+  expect(screen.getByText('Up to 256 kbps')).toBeOnTheScreen()
+})
+
 test('makes one job from a double tap on Start', async () => {
   const { stores } = await renderMergeOutput()
   const startButton = screen.getByRole('button', { name: 'Start' })

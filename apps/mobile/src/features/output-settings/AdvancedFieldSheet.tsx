@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
 import { useStores } from '@/stores/stores-context'
 import { colors, fontFamilies, radii, sizes, spacing, typography } from '@/theme/tokens'
 import type { AdvancedField } from './advanced-fields'
 
-/** Edits one output setting. The choice is stored at once, and later jobs start from it. */
-export function AdvancedFieldSheet({
-  field,
-  onClose,
-}: {
+interface AdvancedFieldSheetProps {
   field: AdvancedField
+  /** Present when the setting has no effect until the copied clips are re-encoded. */
+  onReencode?: () => void
   onClose: () => void
-}) {
+}
+
+/** Edits one output setting. The choice is stored at once, and later jobs start from it. */
+export function AdvancedFieldSheet({ field, onReencode, onClose }: AdvancedFieldSheetProps) {
   const { outputSettings, update } = useStore(useStores().settings)
 
   function selectOption(index: number) {
@@ -30,7 +32,13 @@ export function AdvancedFieldSheet({
       title={field.label}
       message={field.explanation}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={
+        onReencode ? (
+          <Button label="Re-encode with this setting" onPress={onReencode} />
+        ) : (
+          <Button label="Done" onPress={onClose} />
+        )
+      }
     >
       <View style={styles.field}>
         <Picker
@@ -47,6 +55,13 @@ export function AdvancedFieldSheet({
           ))}
         </Picker>
       </View>
+      {onReencode && (
+        <Notice
+          tone="secondary"
+          title="Needs re-encoding"
+          message="These clips match, so they’re copied as they are. Re-encoding takes longer."
+        />
+      )}
     </BottomSheet>
   )
 }

@@ -24,6 +24,7 @@ export function AdvancedSection({ request }: { request: JobRequest }) {
   const isPremium = useIsPremium()
   const [editedField, setEditedField] = useState<AdvancedField | null>(null)
   const output = describeOutput(request)
+  const reencodedOutput = describeOutput({ ...request, forcesReencode: true })
   const canChooseReencode =
     isPremium && request.type === 'merge' && haveMatchingVideo(request.inputs)
 
@@ -31,7 +32,17 @@ export function AdvancedSection({ request }: { request: JobRequest }) {
     if (!isPremium) {
       return { trailingIcon: Lock, accessibilityHint: 'Needs Premium', onPress: openPremium }
     }
-    return field.isApplicable(output) ? { onPress: () => setEditedField(field) } : {}
+    const isEditable = field.isApplicable(output) || field.isApplicable(reencodedOutput)
+    return isEditable ? { onPress: () => setEditedField(field) } : {}
+  }
+
+  function setForcesReencode(forcesReencode: boolean) {
+    outputDraft.getState().update(request.id, { forcesReencode })
+  }
+
+  function confirmReencode() {
+    setForcesReencode(true)
+    setEditedField(null)
   }
 
   return (
@@ -55,9 +66,7 @@ export function AdvancedSection({ request }: { request: JobRequest }) {
               <Toggle
                 accessibilityLabel="Re-encode clips"
                 isOn={request.forcesReencode}
-                onChange={(forcesReencode) =>
-                  outputDraft.getState().update(request.id, { forcesReencode })
-                }
+                onChange={setForcesReencode}
               />
             }
           />
@@ -72,7 +81,11 @@ export function AdvancedSection({ request }: { request: JobRequest }) {
         ))}
       </RowGroup>
       {editedField && (
-        <AdvancedFieldSheet field={editedField} onClose={() => setEditedField(null)} />
+        <AdvancedFieldSheet
+          field={editedField}
+          onReencode={editedField.isApplicable(output) ? undefined : confirmReencode}
+          onClose={() => setEditedField(null)}
+        />
       )}
     </>
   )

@@ -14,7 +14,7 @@ import { formatCodec } from '@subweld/core/formatting'
 export interface AdvancedField {
   key: keyof OutputSettings
   label: string
-  /** What the setting does, in one or two sentences. */
+  /** What the setting does, in the user's words. */
   explanation: string
   options: { value: string | number; label: string }[]
   /** The value that the output will really have, which a small source or a copy can decide. */
@@ -64,13 +64,13 @@ export const ADVANCED_FIELDS: AdvancedField[] = [
   {
     key: 'audioKbps',
     label: 'Audio bitrate',
-    explanation: '128 kbps suits speech and most videos. Choose more for music.',
+    explanation:
+      '128 kbps suits speech and most videos. Choose more for music. AAC sound at a lower bitrate is kept as it is.',
     options: AUDIO_BITRATES_KBPS.map((value) => ({ value, label: `${value} kbps` })),
     formatValue(output, { audioKbps }) {
       if (output.audioMode === 'none') return 'No sound'
-      return isVideoEncoded(output) || output.audioMode === 'encode'
-        ? `AAC ${audioKbps} kbps`
-        : 'Original'
+      if (output.audioMode === 'encode') return `AAC ${audioKbps} kbps`
+      return isVideoEncoded(output) ? `Up to ${audioKbps} kbps` : 'Original'
     },
     isApplicable: (output) =>
       output.audioMode === 'encode' || (output.audioMode === 'copy' && isVideoEncoded(output)),

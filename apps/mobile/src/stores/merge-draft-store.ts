@@ -59,13 +59,17 @@ export function createMergeDraftStore(
       async addClips(source) {
         const { id, clips } = get()
         set({ isPicking: true, lastPickResult: null })
-        const maxCount = MAX_CLIP_COUNT - clips.length
-        const result = await pickVideos(services, { source, maxCount, releaseInputs })
-        const videos = result.status === 'picked' ? result.videos : []
-        const isDraftDiscarded = get().id !== id
-        if (isDraftDiscarded) return releaseInputs(videos)
-        setClips([...get().clips, ...videos])
-        set({ isPicking: false, lastPickResult: result })
+        const isDraftDiscarded = () => get().id !== id
+        const result = await pickVideos(services, {
+          source,
+          maxCount: MAX_CLIP_COUNT - clips.length,
+          releaseInputs,
+          onVideoReady(video) {
+            if (isDraftDiscarded()) void releaseInputs([video])
+            else setClips([...get().clips, video])
+          },
+        })
+        if (!isDraftDiscarded()) set({ isPicking: false, lastPickResult: result })
       },
 
       removeClip(clipId) {

@@ -1,7 +1,12 @@
 import { getUserMessage } from '@subweld/core/errors'
 import type { JobQueue } from '@subweld/core/jobs'
 import { importVideo, type MediaInput } from '@subweld/core/media'
-import { AccessDeniedError, type Services, type VideoSource } from '@subweld/core/services'
+import {
+  AccessDeniedError,
+  type PickedFile,
+  type Services,
+  type VideoSource,
+} from '@subweld/core/services'
 
 export interface RejectedFile {
   name: string
@@ -21,32 +26,39 @@ interface PickVideosOptions {
   maxCount: number
   /** Removes the copies and grants of files that cannot be used. */
   releaseInputs: JobQueue['releaseInputs']
+  /** Receives each video in picked order, without waiting for the later ones. */
+  onVideoReady?: (video: MediaInput) => void
+}
+
+function importOrReject(services: Services, file: PickedFile): Promise<MediaInput | RejectedFile> {
+  return importVideo(services, file).catch((error: unknown) => ({
+    name: file.name,
+    message: getUserMessage(error, 'This video can’t be read.'),
+  }))
 }
 
 /** Opens the system picker and probes each file. One unreadable file does not affect the others. */
 export async function pickVideos(
   services: Services,
-  { source, maxCount, releaseInputs }: PickVideosOptions,
+  { source, maxCount, releaseInputs, onVideoReady }: PickVideosOptions,
 ): Promise<VideoPickResult> {
   try {
     const files = await services.filePicker.pickVideos({ source, allowsMultiple: maxCount > 1 })
-    const outcomes = await Promise.all(
-      files.slice(0, maxCount).map((file) =>
-        importVideo(services, file).catch((error: unknown): RejectedFile => ({
-          name: file.name,
-          message: getUserMessage(error, 'This video can’t be read.'),
-        })),
-      ),
-    )
-    const videos = outcomes.filter((outcome) => 'uri' in outcome)
+    const imports = files.slice(0, maxCount).map((file) => importOrReject(services, file))
+    const videos: MediaInput[] = []
+    const rejectedFiles: RejectedFile[] = []
+    for (const pendingImport of imports) {
+      const outcome = await pendingImport
+      if ('message' in outcome) {
+        rejectedFiles.push(outcome)
+      } else {
+        videos.push(outcome)
+        onVideoReady?.(outcome)
+      }
+    }
     const unusedFiles = files.filter((file) => !videos.some((video) => video.uri === file.uri))
     await releaseInputs(unusedFiles.map(({ uri }) => ({ uri, thumbnailUri: null })))
-    return {
-      status: 'picked',
-      videos,
-      rejectedFiles: outcomes.filter((outcome) => 'message' in outcome),
-      excessCount: files.length - outcomes.length,
-    }
+    return { status: 'picked', videos, rejectedFiles, excessCount: files.length - imports.length }
   } catch (error) {
     if (error instanceof AccessDeniedError) return { status: 'denied' }
     const message = getUserMessage(error, 'The video couldn’t be opened. Try picking it again.')

@@ -33,7 +33,7 @@ export function MergeScreen() {
 
   const footer = (
     <>
-      {clips.length === 1 && (
+      {clips.length === 1 && !isPicking && (
         <AppText variant="detail" color="secondary" isCentered>
           Add at least one more clip to continue
         </AppText>

@@ -1,13 +1,12 @@
 import { Children, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useIsLargeText } from '@/hooks/use-is-large-text'
 import { spacing } from '@/theme/tokens'
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3
 
 /** Lays buttons side by side at equal widths, or stacks them at large text sizes. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions()
-  if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) return <View style={styles.stack}>{children}</View>
+  const isLargeText = useIsLargeText()
+  if (isLargeText) return <View style={styles.stack}>{children}</View>
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}

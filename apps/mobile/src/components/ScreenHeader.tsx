@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsLargeText } from '@/hooks/use-is-large-text'
 import { contentColumn, spacing } from '@/theme/tokens'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
@@ -21,6 +22,7 @@ interface ScreenHeaderProps {
 
 /** The header of a pushed screen. */
 export function ScreenHeader({ title, step, accessory }: ScreenHeaderProps) {
+  const titleLineCount = useIsLargeText() ? 2 : 1
   return (
     <View style={styles.header}>
       <IconButton
@@ -30,7 +32,7 @@ export function ScreenHeader({ title, step, accessory }: ScreenHeaderProps) {
         accessibilityLabel="Back"
         onPress={navigateBack}
       />
-      <AppText role="heading" variant="header" numberOfLines={1} style={styles.title}>
+      <AppText role="heading" variant="header" numberOfLines={titleLineCount} style={styles.title}>
         {title}
       </AppText>
       {step !== undefined && (

@@ -172,14 +172,23 @@ describe('Shift timing', () => {
     expect(await screen.findByText('2 cues will fall outside the video.')).toBeOnTheScreen()
   })
 
-  test('a shift that leaves no cue in the video blocks Start', async () => {
+  test('a shift that leaves no cue in the video warns, and does not block Start', async () => {
     await renderBurnDraft(VALID_SRT)
 
     await shiftEarlier('600')
     await pressButton('Apply')
 
-    expect(await screen.findByText(/No cue falls inside the video/)).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled()
+    expect(await screen.findByText('No subtitles would show')).toBeOnTheScreen()
+    expect(await findEnabledStart()).toBeOnTheScreen()
+  })
+
+  test('one tap moves cues from an editor’s timeline into the video', async () => {
+    await renderBurnDraft(VALID_SRT.replaceAll('00:00:', '01:00:'))
+
+    await pressButton('Move 1 hour earlier')
+
+    expect(await screen.findByText('3 corrections')).toBeOnTheScreen()
+    expect(screen.queryByText('No subtitles would show')).toBeNull()
   })
 
   test('more than ten minutes is refused', async () => {

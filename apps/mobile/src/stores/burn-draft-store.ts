@@ -46,7 +46,7 @@ interface BurnDraftState extends BurnDraft {
   /** Keeps the edit unless `findError` returns a problem of the result; resolves to that problem. */
   editLines(
     replacements: readonly LineReplacement[],
-    findError: (result: SubtitleDocument) => SubtitleProblem | undefined,
+    findError?: (result: SubtitleDocument) => SubtitleProblem | undefined,
   ): Promise<SubtitleProblem | undefined>
   undoCorrection(correction: SubtitleCorrection): Promise<void>
   undoAllCorrections(): Promise<void>
@@ -180,7 +180,7 @@ export function createBurnDraftStore(
         let error: SubtitleProblem | undefined
         await reviseDocument(async (document, options) => {
           const result = await replaceLines(document, replacements, options)
-          error = findError(result)
+          error = findError?.(result)
           return error ? document : result
         })
         return error

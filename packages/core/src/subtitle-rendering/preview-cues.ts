@@ -1,4 +1,4 @@
-import type { Cue } from '../subtitles'
+import { isVisibleCue, type Cue } from '../subtitles'
 
 const FIRST_FRAME_POSITION = 0.1
 
@@ -20,10 +20,8 @@ export function listPreviewCues(
   documentCues: readonly Cue[],
   { durationMs, offsetMs }: { durationMs: number; offsetMs: number },
 ): PreviewCues {
-  const visibleCues = documentCues.filter(
-    ({ text, startMs, endMs }) =>
-      text !== '' && endMs > startMs && endMs + offsetMs > 0 && startMs + offsetMs < durationMs,
-  )
+  const timing = { videoDurationMs: durationMs, offsetMs }
+  const visibleCues = documentCues.filter((cue) => isVisibleCue(cue, timing))
   const cues = visibleCues.length > 0 ? visibleCues : [...documentCues]
   cues.sort((first, second) => first.startMs - second.startMs)
 

@@ -1,11 +1,10 @@
 import colorsByName from 'color-name'
 import { decodeHTMLStrict } from 'entities'
+import { SRT_MARKUP } from '../subtitles'
 import { escapeText, formatColor } from './ass-syntax'
 import { parseHexColor } from './subtitle-style'
 
 const SPECIAL_CHARACTER_PATTERN = /[<{}&\\]/
-/** Any other text in angle brackets or braces is shown as written. */
-const MARKUP_PATTERN = /(<\/?[ibus]\s*>|<\/?font(?:\s[^<>]*)?>|<br\s*\/?>|\{\\an[1-9]\})/i
 const COLOR_ATTRIBUTE_PATTERN = /\bcolor\s*=\s*["']?\s*(#?\w+)/i
 
 function parseColorAttribute(fontTag: string): string | null {
@@ -37,7 +36,7 @@ export function convertSrtText(text: string): string {
   if (!SPECIAL_CHARACTER_PATTERN.test(composedText)) return composedText.replace(/\n/g, '\\N')
   const colorStack: (string | null)[] = []
   return composedText
-    .split(MARKUP_PATTERN)
+    .split(SRT_MARKUP)
     .map((part, index) =>
       index % 2 === 1
         ? convertTag(part.toLowerCase(), colorStack)

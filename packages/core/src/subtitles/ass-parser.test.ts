@@ -76,3 +76,9 @@ test.each([
 
   expect(getCuePlainText(document, document.cues[0])).toBe(expected)
 })
+
+test('a font size that is not a number is an error at its Style line', async () => {
+  const { problems } = await parseSubtitleText(createAss(['One']).replace(',28', ',large'))
+
+  expect(problems).toMatchObject([{ code: 'bad_section', severity: 'error', lineNumber: 6 }])
+})

@@ -4,6 +4,7 @@ import { checkRequiredSections, splitSections, type AssSection } from './ass-sec
 import type { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
 import type { AssStyle, Cue, ParsedCues, SourceLine } from './subtitle-document'
+import { quoteText } from './text-span'
 
 const STANDARD_STYLE_FORMAT =
   'Format: Name, Fontname, Fontsize, PrimaryColour, SecondaryColour, OutlineColour, BackColour, Bold, Italic, Underline, StrikeOut, ScaleX, ScaleY, Spacing, Angle, BorderStyle, Outline, Shadow, Alignment, MarginL, MarginR, MarginV, Encoding'
@@ -146,13 +147,20 @@ function parseStyles(section: AssSection, problemList: ProblemList): AssStyle[] 
     const values = splitValues(line.text.replace(/,\s*$/, ''))
     // Some converters leave out the last field, Encoding, which has no effect on the picture.
     const requiredCount = fieldNames.length - (fieldNames.at(-1) === 'encoding' ? 1 : 0)
+    const fields = Object.fromEntries(fieldNames.map((name, index) => [name, values[index] ?? '0']))
     if (values.length < requiredCount || values.length > fieldNames.length) {
       problemList.add(line, null, {
         code: 'bad_section',
         explanation: `This style has ${formatCount(values.length, 'field')}, but the Format line lists ${fieldNames.length}.`,
       })
+    } else if (fields.fontsize && Number.isNaN(Number.parseFloat(fields.fontsize))) {
+      const start = line.text.lastIndexOf(fields.fontsize)
+      problemList.add(line, null, {
+        code: 'bad_section',
+        explanation: `${quoteText(fields.fontsize)} stands where the font size belongs, so this style’s cues wouldn’t show.`,
+        ranges: [{ start, end: start + fields.fontsize.length }],
+      })
     }
-    const fields = Object.fromEntries(fieldNames.map((name, index) => [name, values[index] ?? '0']))
     fields.name = normalizeStyleName(fields.name ?? '')
     return [{ line, fields }]
   })

@@ -1,8 +1,8 @@
 import { decodeHTMLStrict } from 'entities'
 import type { Cue, SubtitleDocument } from './subtitle-document'
 
-const SRT_MARKUP = /<\/?(?:[ibus]\s*|font(?:\s[^<>]*)?)>|\{\\an[1-9]\}/gi
-const SRT_LINE_BREAK = /<br\s*\/?>/gi
+/** Any other text in angle brackets or braces is shown as written. */
+export const SRT_MARKUP = /(<\/?[ibus]\s*>|<\/?font(?:\s[^<>]*)?>|<br\s*\/?>|\{\\an[1-9]\})/gi
 /** From the tag that starts drawing mode to the next override block. */
 const ASS_DRAWING = /\\p[1-9][^{}\\]*(?:\\[^{}\\]*)*\}[^{]*/g
 const ASS_OVERRIDE_BLOCK = /\{[^{}]*\}/g
@@ -13,7 +13,8 @@ export function getCuePlainText(
   cue: Pick<Cue, 'text'>,
 ): string {
   if (format === 'srt') {
-    return decodeHTMLStrict(cue.text.replace(SRT_LINE_BREAK, '\n').replace(SRT_MARKUP, '')).trim()
+    const text = cue.text.replace(SRT_MARKUP, (tag) => (/^<br/i.test(tag) ? '\n' : ''))
+    return decodeHTMLStrict(text).trim()
   }
   return cue.text
     .replace(ASS_DRAWING, '}')

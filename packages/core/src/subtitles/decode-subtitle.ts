@@ -10,10 +10,11 @@ import type { SourceLine, SubtitleSource } from './subtitle-document'
 export const UNKNOWN_ENCODING = 'unknown'
 
 const AUTOMATIC_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'gb18030']
-/** chardet scores ten Chinese characters or fewer too low to rank GB18030 first. */
+/** chardet gives ten Chinese characters or fewer a low confidence in every encoding. */
 const MAX_SHORT_SAMPLE_BYTES = 22
-/** Above this chardet confidence, another encoding rules out GB18030 even in a short sample. */
-const MAX_RIVAL_CONFIDENCE = 30
+const MAX_INCONCLUSIVE_CONFIDENCE = 30
+/** A longer file with so few such characters is more likely English with an accented name. */
+const MAX_SHORT_FILE_BYTES = 1024
 /** A file of short lines can be within the size limit and still exhaust memory. */
 const MAX_LINE_COUNT = 5_000_000
 const CHUNK_SIZE_BYTES = 32 * 1024
@@ -56,10 +57,13 @@ function hasAsciiSyntax(bytes: Uint8Array): boolean {
 function isUnlikelyGb18030(bytes: Uint8Array): boolean {
   const sample = getEncodingSample(bytes)
   const matches = analyse(sample)
-  const [best] = matches
-  const confidence = matches.find(({ name }) => name === 'GB18030')?.confidence ?? 0
-  if (best === undefined || best.confidence <= confidence) return false
-  return best.confidence > MAX_RIVAL_CONFIDENCE || sample.length > MAX_SHORT_SAMPLE_BYTES
+  const bestConfidence = matches[0]?.confidence ?? 0
+  const isInconclusive =
+    sample.length <= MAX_SHORT_SAMPLE_BYTES && bestConfidence <= MAX_INCONCLUSIVE_CONFIDENCE
+  if (isInconclusive) return bytes.length > MAX_SHORT_FILE_BYTES
+  return !matches.some(
+    ({ name, confidence }) => name === 'GB18030' && confidence === bestConfidence,
+  )
 }
 
 /**

@@ -1,4 +1,3 @@
-export { isInsideVideo } from './cue-checks'
 export * from './cue-text'
 export * from './encoding-choices'
 export {
@@ -11,3 +10,10 @@ export {
 export * from './load-subtitle'
 export * from './subtitle-document'
 export * from './subtitle-problem'
+export {
+  findTimelineStartHours,
+  hasVisibleCue,
+  isInsideVideo,
+  isVisibleCue,
+  subtractHours,
+} from './video-range'

@@ -73,6 +73,14 @@ describe('choosing an encoding', () => {
     expect(listEncodingChoices(document)[0].encoding).toBe(encoding)
   })
 
+  test('a long English file with one Windows-1252 letter is not read as GB18030', async () => {
+    const text = createSrt([...Array(30).fill('We left before dawn.'), 'Müller'])
+
+    const { problems } = await parseBytes(createSinglebyteEncoder('windows-1252')(text))
+
+    expect(problems).toMatchObject([{ code: 'bad_encoding', lineNumber: 123 }])
+  })
+
   test.each([
     ['srt_mojibake_big5.srt', 'big5'],
     ['srt_mojibake_shift_jis.srt', 'shift_jis'],

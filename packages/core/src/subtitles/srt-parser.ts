@@ -24,6 +24,7 @@ interface Block {
   textLines: SourceLine[]
 }
 
+const LOOKAHEAD_TOKEN_COUNT = 2
 const NUMBER_LINE = /^\s*\d+\s*$/
 /** A cue number with a stray character, such as "12." or "#12". */
 const DAMAGED_NUMBER_LINE = /^\s*\D?\d+\D?\s*$/
@@ -34,74 +35,81 @@ export async function parseSrt(
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<ParsedCues> {
-  const tokens = await tokenizeLines(lines, scheduler)
-  const { blocks, preambleLines } = await groupIntoBlocks(tokens, scheduler)
+  const cues: Cue[] = []
+  let cueCount = 0
+  const preambleLines = await forEachBlock(lines, scheduler, (block) => {
+    cueCount += 1
+    const cue = parseBlock(block, cueCount, problemList)
+    if (cue) cues.push(cue)
+  })
 
-  if (preambleLines[0] && blocks.length > 0) {
+  if (preambleLines[0] && cueCount > 0) {
     problemList.add(preambleLines[0], null, {
       code: 'missing_index',
       explanation: 'This text comes before the first cue, so it has no number and no times.',
       fix: preambleLines.map((line) => ({ line, texts: [] })),
     })
   }
-
-  const cues: Cue[] = []
-  await scheduler.forEach(blocks, { endProgress: 0.8 }, (block, blockIndex) => {
-    const cue = parseBlock(block, blockIndex + 1, problemList)
-    if (cue) cues.push(cue)
-  })
-  return { cueCount: blocks.length, cues, assHeader: null }
+  return { cueCount, cues, assHeader: null }
 }
 
-async function tokenizeLines(lines: readonly SourceLine[], scheduler: Scheduler) {
-  const tokens: Token[] = []
-  let followsBlankLine = true
-  await scheduler.forEach(lines, { endProgress: 0.45 }, (line) => {
-    const text = NON_ASCII_OR_CONTROL.test(line.text)
-      ? maskInvisibleCharacters(line.text)
-      : line.text
-    const isBlank = text.trim() === ''
-    if (!isBlank) {
-      const kind = NUMBER_LINE.test(text) ? 'number' : isTimingLine(text) ? 'timing' : 'text'
-      tokens.push({ line, text, kind, followsBlankLine })
-    }
-    followsBlankLine = isBlank
-  })
-  return tokens
+/** Returns null for a blank line. */
+function createToken(line: SourceLine, followsBlankLine: boolean): Token | null {
+  const text = NON_ASCII_OR_CONTROL.test(line.text) ? maskInvisibleCharacters(line.text) : line.text
+  if (text.trim() === '') return null
+  const kind = NUMBER_LINE.test(text) ? 'number' : isTimingLine(text) ? 'timing' : 'text'
+  return { line, text, kind, followsBlankLine }
 }
 
-/** Blank lines alone cannot delimit cues: files omit them, double them and put them inside cues. */
-async function groupIntoBlocks(tokens: readonly Token[], scheduler: Scheduler) {
-  const blocks: Block[] = []
+/**
+ * Calls `onBlock` with each complete block, and returns the lines above the first. Blank lines alone
+ * cannot delimit cues: files omit them, double them and put them inside cues.
+ */
+async function forEachBlock(
+  lines: readonly SourceLine[],
+  scheduler: Scheduler,
+  onBlock: (block: Block) => void,
+): Promise<SourceLine[]> {
   const preambleLines: SourceLine[] = []
+  const lookahead: Token[] = []
+  let followsBlankLine = true
   let block: Block | null = null
   let expectedNumber = 1
 
-  await scheduler.forEach(tokens, { endProgress: 0.55 }, (token, tokenIndex) => {
-    if (token === block?.timing) return
-    const nextBlock = startBlock(tokens, tokenIndex, block, expectedNumber)
+  function consumeToken() {
+    const token = lookahead.shift()
+    if (!token || token === block?.timing) return
+    const nextBlock = startBlock(token, lookahead, block, expectedNumber)
     if (!nextBlock) {
-      ;(block?.textLines ?? preambleLines).push(token.line)
+      const textLines = block?.textLines ?? preambleLines
+      textLines.push(token.line)
       return
     }
+    if (block) onBlock(block)
     block = nextBlock
-    blocks.push(block)
     expectedNumber =
       (block.index?.kind === 'number' ? Number(block.index.text) : expectedNumber) + 1
+  }
+
+  await scheduler.forEach(lines, { endProgress: 0.8 }, (line) => {
+    const token = createToken(line, followsBlankLine)
+    followsBlankLine = token === null
+    if (token) lookahead.push(token)
+    if (lookahead.length > LOOKAHEAD_TOKEN_COUNT) consumeToken()
   })
-  return { blocks, preambleLines }
+  while (lookahead.length > 0) consumeToken()
+  if (block) onBlock(block)
+  return preambleLines
 }
 
-/** Returns the block that starts at `tokenIndex`, or null when that token is text. */
+/** Returns the block that starts at `token`, or null when that token is text. */
 function startBlock(
-  tokens: readonly Token[],
-  tokenIndex: number,
+  token: Token,
+  lookahead: readonly Token[],
   previousBlock: Block | null,
   expectedNumber: number,
 ): Block | null {
-  const token = tokens[tokenIndex]
-  const next = tokens[tokenIndex + 1]
-  if (!token) return null
+  const next = lookahead[0]
   if (token.kind === 'timing') return { index: null, timing: token, textLines: [] }
 
   const isAdjacentToNext = next !== undefined && !next.followsBlankLine
@@ -122,7 +130,7 @@ function startBlock(
   // Without a timing line, only the next number in sequence can be told apart from text.
   const isFirstTextLine = previousBlock?.textLines.length === 0
   if (!isExpected || !token.followsBlankLine || isFirstTextLine) return null
-  const isNextAnotherCue = next?.kind === 'number' && tokens[tokenIndex + 2]?.kind === 'timing'
+  const isNextAnotherCue = next?.kind === 'number' && lookahead[1]?.kind === 'timing'
   const timing = isAdjacentToNext && !isNextAnotherCue ? next : null
   return { index: token, timing, textLines: [] }
 }
@@ -166,7 +174,8 @@ function parseBlock(block: Block, cueIndex: number, problemList: ProblemList): C
     startMs: times.startMs,
     endMs: times.endMs,
     text: textLines.map((line) => line.text.trim()).join('\n'),
-    textLines,
+    // A copy drops the spare capacity of a grown array, which is larger than the cue itself.
+    textLines: textLines.slice(),
     assFields: null,
   }
 }

@@ -1,5 +1,5 @@
 import { parseAss } from './ass-parser'
-import { checkLostCharacters, checkOverlaps, checkVideoRange } from './cue-checks'
+import { checkLostCharacters, checkOverlaps } from './cue-checks'
 import { UNKNOWN_ENCODING } from './decode-subtitle'
 import { detectFormat, findContentFault, reportUndecodableFile } from './file-diagnosis'
 import { applyLineEdits } from './line-edits'
@@ -13,6 +13,7 @@ import type {
   SubtitleSource,
   VideoTiming,
 } from './subtitle-document'
+import { checkVideoRange } from './video-range'
 
 export async function validateSubtitle(
   source: SubtitleSource,

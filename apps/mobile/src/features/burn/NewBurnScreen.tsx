@@ -13,8 +13,9 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { useBurnJobRequest } from '@/hooks/use-job-request'
 import { useStartJob } from '@/hooks/use-start-job'
 import { useStores } from '@/stores/stores-context'
-import { splitBySeverity } from './problem-labels'
+import { needsFont, splitBySeverity } from './problem-labels'
 import { SubtitleSection } from './SubtitleSection'
+import { useHasNoVisibleCue } from './use-has-no-visible-cue'
 import { ValidationProgress } from './ValidationProgress'
 import { VideoSection } from './VideoSection'
 
@@ -38,7 +39,15 @@ export function NewBurnScreen() {
 
   const hasOwnStyles = document?.format === 'ass'
   const isReady = request !== null && !isBusy
+  const hasNoVisibleCue = useHasNoVisibleCue()
   const blockingReason = getBlockingReason(video, document)
+  const status = blockingReason ?? describeWarnings(document, hasNoVisibleCue)
+  const isVideoCompact =
+    document !== null &&
+    (!document.valid ||
+      document.edits.size > 0 ||
+      hasNoVisibleCue ||
+      document.problems.some(needsFont))
 
   return (
     <Screen
@@ -46,9 +55,14 @@ export function NewBurnScreen() {
       footer={
         <>
           <ValidationProgress />
-          {blockingReason && !isProgressShown && (
-            <AppText aria-live="polite" variant="detail" color="secondary" isCentered>
-              {blockingReason}
+          {status && !isProgressShown && (
+            <AppText
+              aria-live="polite"
+              variant="detail"
+              color={blockingReason ? 'secondary' : 'warning'}
+              isCentered
+            >
+              {status}
             </AppText>
           )}
           <ButtonRow>
@@ -68,7 +82,7 @@ export function NewBurnScreen() {
         </>
       }
     >
-      <VideoSection isCompact={document !== null && (!document.valid || document.edits.size > 0)} />
+      <VideoSection isCompact={isVideoCompact} />
       <SubtitleSection />
       <DiscardGuard hasChanges={video !== null || document !== null} onLeave={reset} />
     </Screen>
@@ -80,4 +94,11 @@ function getBlockingReason(video: MediaInput | null, document: SubtitleDocument 
   const { errors } = splitBySeverity(document.problems)
   if (errors.length > 0) return `Fix ${formatCount(errors.length, 'error')} to continue`
   return video ? null : 'Pick a video to continue'
+}
+
+/** On a small screen the warnings are below the fold, so this line stands beside Start. */
+function describeWarnings(document: SubtitleDocument | null, hasNoVisibleCue: boolean) {
+  if (hasNoVisibleCue) return 'The video would have no subtitles'
+  const warningCount = document?.problems.length ?? 0
+  return warningCount > 0 ? `Ready, with ${formatCount(warningCount, 'warning')}` : null
 }

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Badge } from '@/components/Badge'
 import { Card } from '@/components/Card'
-import { DashedButton } from '@/components/DashedButton'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
 import { SectionLabel } from '@/components/SectionLabel'
@@ -16,8 +15,10 @@ import { useStores } from '@/stores/stores-context'
 import { colors, radii } from '@/theme/tokens'
 import { CorrectionCard } from './CorrectionCard'
 import { DraftProblemCard } from './DraftProblemCard'
+import { FilePickerCard } from './FilePickerCard'
 import { FileSummary } from './FileSummary'
 import { MissingFontsNotice } from './MissingFontsNotice'
+import { NoVisibleCueNotice } from './NoVisibleCueNotice'
 import { formatProblemCounts, splitBySeverity } from './problem-labels'
 import { RejectedSubtitleNotice } from './RejectedSubtitleNotice'
 import { SubtitleOptions } from './SubtitleOptions'
@@ -34,10 +35,10 @@ export function SubtitleSection() {
       <>
         <SectionLabel label="Subtitles" />
         <RejectedSubtitleNotice />
-        <DashedButton
+        <FilePickerCard
           icon={FileText}
           label={isValidating ? 'Checking your subtitles…' : 'Pick subtitles'}
-          description="An SRT or ASS file. Every line is checked first."
+          description="SRT or ASS, checked line by line"
           isBusy={isValidating}
           onPress={replaceSubtitle}
           style={styles.slot}
@@ -55,6 +56,7 @@ export function SubtitleSection() {
       <SectionLabel label="Subtitles" />
       <RejectedSubtitleNotice />
       <SubtitleCard document={document} errorCount={errors.length} onChange={replaceSubtitle} />
+      <NoVisibleCueNotice document={document} onShiftTiming={() => openSheet({ type: 'shift' })} />
       <MissingFontsNotice problems={document.problems} />
       {firstError ? (
         <>
@@ -125,6 +127,6 @@ function SubtitleCard({ document, errorCount, onChange }: SubtitleCardProps) {
 }
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1, minHeight: 100, maxHeight: 220 },
+  slot: { flexGrow: 1, maxHeight: 260 },
   iconTile: { padding: 10, borderRadius: radii.control, backgroundColor: colors.raised },
 })

@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 import { AccessDeniedNotice } from '@/components/AccessDeniedNotice'
 import { Card } from '@/components/Card'
-import { DashedButton } from '@/components/DashedButton'
 import { Notice } from '@/components/Notice'
 import { SectionLabel } from '@/components/SectionLabel'
 import { TextButton } from '@/components/TextButton'
@@ -15,11 +14,12 @@ import { VideoPoster } from '@/components/VideoPoster'
 import { VideoSourceSheet } from '@/components/VideoSourceSheet'
 import type { VideoPickResult } from '@/stores/pick-videos'
 import { useStores } from '@/stores/stores-context'
+import { FilePickerCard } from './FilePickerCard'
 import { FileSummary } from './FileSummary'
 
 const MIN_WIDTH_FOR_THUMBNAIL = 350
 
-/** `isCompact` shrinks the video to a row, to leave room for a subtitle error. */
+/** `isCompact` shrinks the video to a row, to leave room for the subtitles' problems. */
 export function VideoSection({ isCompact }: { isCompact: boolean }) {
   const { burnDraft } = useStores()
   const video = useStore(burnDraft, (state) => state.video)
@@ -34,7 +34,7 @@ export function VideoSection({ isCompact }: { isCompact: boolean }) {
       {video && !isPicking ? (
         <VideoCard video={video} isCompact={isCompact} onChange={() => setIsSheetOpen(true)} />
       ) : (
-        <DashedButton
+        <FilePickerCard
           icon={Film}
           label={isPicking ? 'Getting your video…' : 'Pick video'}
           description={
@@ -93,4 +93,4 @@ function VideoCard({ video, isCompact, onChange }: VideoCardProps) {
   )
 }
 
-const styles = StyleSheet.create({ slot: { flexGrow: 2, minHeight: 140, maxHeight: 340 } })
+const styles = StyleSheet.create({ slot: { flexGrow: 2, maxHeight: 340 } })

@@ -1,3 +1,6 @@
+import { Arimo_400Regular } from '@expo-google-fonts/arimo/400Regular'
+import { Arimo_400Regular_Italic } from '@expo-google-fonts/arimo/400Regular_Italic'
+import { Arimo_700Bold } from '@expo-google-fonts/arimo/700Bold'
 import { GothicA1_400Regular } from '@expo-google-fonts/gothic-a1/400Regular'
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic'
@@ -45,6 +48,9 @@ export const BUNDLED_FONT_ASSETS: Record<string, number> = {
   'NotoSansThai_700Bold.ttf': NotoSansThai_700Bold,
   'NotoSansDevanagari_400Regular.ttf': NotoSansDevanagari_400Regular,
   'NotoSansDevanagari_700Bold.ttf': NotoSansDevanagari_700Bold,
+  'Arimo_400Regular.ttf': Arimo_400Regular,
+  'Arimo_700Bold.ttf': Arimo_700Bold,
+  'Arimo_400Regular_Italic.ttf': Arimo_400Regular_Italic,
   'Lora_400Regular.ttf': Lora_400Regular,
   'Lora_400Regular_Italic.ttf': Lora_400Regular_Italic,
   'Lora_700Bold.ttf': Lora_700Bold,

@@ -24,6 +24,8 @@ function defineFamily(
 }
 
 export const DEFAULT_FONT_FAMILY = 'Inter'
+/** Draws the text of an ASS file whose font is missing. It has the glyph widths of Arial. */
+export const SUBSTITUTE_FONT_FAMILY = 'Arimo'
 export const JAPANESE_FONT_FAMILY = 'Noto Sans JP'
 
 /** A character that the chosen font lacks comes from the first of these that has it. */
@@ -36,6 +38,7 @@ export const BUNDLED_FONTS: readonly BundledFontFamily[] = [
   defineFamily('Noto Sans Hebrew', WITH_BOLD),
   defineFamily('Noto Sans Thai', WITH_BOLD),
   defineFamily('Noto Sans Devanagari', WITH_BOLD),
+  defineFamily(SUBSTITUTE_FONT_FAMILY, [...WITH_BOLD, '400Regular_Italic'], 'Like Arial'),
   defineFamily('Lora', WITH_ITALIC, 'Serif'),
   defineFamily('Nunito', WITH_ITALIC, 'Rounded'),
   defineFamily('Oswald', WITH_BOLD, 'Condensed'),

@@ -1,4 +1,4 @@
-import { BUNDLED_FONTS } from './bundled-font-catalog'
+import { BUNDLED_FONTS, SUBSTITUTE_FONT_FAMILY } from './bundled-font-catalog'
 
 interface FontconfigPaths {
   fontDirectories: readonly string[]
@@ -11,6 +11,7 @@ function escapeXml(text: string): string {
 
 /** Builds a `fonts.conf` that gives libass the fonts in `fontDirectories` and no system font. */
 export function buildFontconfigXml({ fontDirectories, cacheDirectory }: FontconfigPaths): string {
+  const families = new Set([SUBSTITUTE_FONT_FAMILY, ...BUNDLED_FONTS.map(({ family }) => family)])
   return [
     '<?xml version="1.0"?>',
     '<fontconfig>',
@@ -18,7 +19,7 @@ export function buildFontconfigXml({ fontDirectories, cacheDirectory }: Fontconf
     `<cachedir>${escapeXml(cacheDirectory)}</cachedir>`,
     // libass takes its fallback order from the generic family sans-serif.
     '<alias binding="strong"><family>sans-serif</family><prefer>',
-    ...BUNDLED_FONTS.map(({ family }) => `<family>${family}</family>`),
+    ...Array.from(families, (family) => `<family>${family}</family>`),
     '</prefer></alias>',
     '</fontconfig>',
   ].join('\n')

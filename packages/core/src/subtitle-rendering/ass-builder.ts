@@ -6,6 +6,7 @@ import { assignFonts, type CueLayout } from './font-runs'
 import type { FontSet } from './font-set'
 import { createAssHeader, createSrtHeader, type ScriptStyle } from './script-header'
 import { convertSrtText } from './srt-markup'
+import { adjustSubstituteSizes } from './substitute-sizes'
 import { DEFAULT_SUBTITLE_STYLE, type SubtitleStyle } from './subtitle-style'
 
 /** Tags that change or animate the font, its size or its scale; drawings; karaoke. */
@@ -91,13 +92,17 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
     const eventText = getEventText(cue)
     const canInsertTags = !TYPESET_TAG_PATTERN.test(eventText) && !fonts.hasUnreadableFont
     const canWrap = canInsertTags && !POSITION_TAG_PATTERN.test(eventText)
-    return assignFonts(canWrap ? insertBreakPoints(eventText, cueStyle.lineEms) : eventText, {
+    const context = {
       fonts,
       style: cueStyle,
       stylesByName,
       isJapanese: isJapanese || KANA_PATTERN.test(eventText),
       canInsertTags,
-    })
+    }
+    const text = canWrap ? insertBreakPoints(eventText, cueStyle.lineEms) : eventText
+    const layout = assignFonts(text, context)
+    if (!cue.assFields || fonts.hasUnreadableFont) return layout
+    return { ...layout, text: adjustSubstituteSizes(layout.text, context) }
   }
 
   return {

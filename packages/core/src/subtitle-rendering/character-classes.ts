@@ -52,6 +52,10 @@ function createCharacterClass(character: string): CharacterClass {
   }
 }
 
+export function hasWideCharacter(text: string): boolean {
+  return WIDE_PATTERN.test(text)
+}
+
 /** Memoized: a file has thousands of distinct characters at most, and Unicode patterns are slow. */
 export function classifyCharacter(character: string): CharacterClass {
   let characterClass = classesByCharacter.get(character)

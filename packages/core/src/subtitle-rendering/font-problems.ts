@@ -1,4 +1,4 @@
-import { DEFAULT_FONT_FAMILY } from '../fonts'
+import { SUBSTITUTE_FONT_FAMILY } from '../fonts'
 import type { MediaInput } from '../media'
 import type { Cue, SubtitleDocument, SubtitleProblem } from '../subtitles'
 import { createScheduler } from '../subtitles/scheduler'
@@ -62,7 +62,7 @@ export async function findFontProblems(
       createLineProblem(location, [name], {
         code: 'missing_font',
         severity: 'warning',
-        explanation: `Subweld doesn’t have the font “${name}”. Import it, or ${DEFAULT_FONT_FAMILY} takes its place.`,
+        explanation: `Subweld doesn’t have the font “${name}”. Import it, or ${SUBSTITUTE_FONT_FAMILY} takes its place.`,
       }),
     )
   }

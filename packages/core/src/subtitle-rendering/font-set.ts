@@ -5,6 +5,7 @@ import {
   getPrimaryFaces,
   hasGlyph,
   JAPANESE_FONT_FAMILY,
+  SUBSTITUTE_FONT_FAMILY,
   type Font,
   type FontFace,
 } from '../fonts'
@@ -21,7 +22,7 @@ interface SuppliedFonts {
 export interface FontSet {
   hasUnreadableFont: boolean
   hasFont(name: string): boolean
-  /** Returns the face that libass selects for `name`: the default font when there is none. */
+  /** Returns the face that libass selects for `name`: the substitute font when there is none. */
   getFace(name: string): FontFace
   findFallback(character: string, isJapanese: boolean): FontFace | null
   /** True when each character of `text` is in some fallback font. */
@@ -68,6 +69,7 @@ export function createFontSet(importedFonts: readonly Font[], supplied: Supplied
   }
 
   const defaultFace = getBundledFace(DEFAULT_FONT_FAMILY)
+  const substituteFace = getBundledFace(SUBSTITUTE_FONT_FAMILY)
   const fallbackFaces = [...BUNDLED_FONT_FACES, ...getPrimaryFaces(importedFonts)]
   const findFallback = createFallbackFinder(fallbackFaces)
   // Japanese and Chinese share code points, but draw many of them differently.
@@ -77,7 +79,7 @@ export function createFontSet(importedFonts: readonly Font[], supplied: Supplied
   return {
     hasUnreadableFont: supplied.hasUnreadableFont,
     hasFont: (name) => facesByName.has(normalizeFontName(name)),
-    getFace: (name) => facesByName.get(normalizeFontName(name)) ?? defaultFace,
+    getFace: (name) => facesByName.get(normalizeFontName(name)) ?? substituteFace,
     findFallback: (character, isJapanese) =>
       isJapanese ? findJapaneseFallback(character) : findFallback(character),
     hasFallbackForAll: (text) => Array.from(text).every(findFallback),

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { createMediaInput } from '../../../../test/support/media-input-factory'
 import { createSrtCues, createStyledAss } from '../../../../test/support/subtitle-texts'
 import { createTrackWorkspace } from '../../../../test/support/subtitle-tracks'
 
@@ -63,4 +64,23 @@ test('uses the default font in place of one that was deleted', async () => {
   const script = await buildScript(createSrtCues('One'), { style: { fontFamily: 'Deleted' } })
 
   expect(script).toContain('Style: Default,Inter,')
+})
+
+test('drops a cue that starts after the video', async () => {
+  const video = createMediaInput({ durationMs: 2000 })
+
+  expect(await buildDialogueLines(createSrtCues('One', 'Two'), { video })).toHaveLength(1)
+})
+
+test.each([
+  ['the style’s size', 'Arial', 'a', '{\\fs64.11}a'],
+  ['a size tag', 'Arial', 'a{\\fs100}b{\\fs}c', '{\\fs64.11}a{\\fs128.21}b{\\fs64.11}c'],
+  ['an animated size', 'Arial', '{\\t(\\fs100)\\fscx90}a', '{\\fs64.11}{\\t(\\fs128.21)\\fscx90}a'],
+  ['a reset', 'Arial', '{\\r}a', '{\\fs64.11}{\\r\\fs64.11}a'],
+  ['a font tag', 'Inter', '{\\fnArial}a{\\fn}b', '{\\fnArial\\fs64.11}a{\\fn\\fs50}b'],
+  ['only the Latin line', 'Arial', '字\\N{\\fs30}a', '字\\N{\\fs64.11}{\\fs38.46}a'],
+])('scales %s for a missing font', async (_description, fontName, text, expectedText) => {
+  const [line] = await buildDialogueLines(createStyledAss(text, { fontName }))
+
+  expect(line).toBe(`Dialogue: 0,0:00:00.00,0:00:02.00,Default,,0,0,0,,${expectedText}`)
 })

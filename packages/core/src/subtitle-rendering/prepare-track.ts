@@ -1,4 +1,5 @@
 import type { FrameSize, MediaInput } from '../media'
+import { isInsideVideo } from '../subtitles'
 import { createScheduler } from '../subtitles/scheduler'
 import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import type { ScriptStyle } from './script-header'
@@ -60,7 +61,7 @@ export async function prepareSubtitleTrack(
   )
   const usedFamilies = new Set<string>()
   await createScheduler().forEach(document.cues, CUE_LOOP_OPTIONS, (cue) => {
-    if (cue.endMs + offsetMs <= 0) return
+    if (!isInsideVideo(cue, { videoDurationMs: video.durationMs, offsetMs })) return
     const layout = builder.layOutCue(cue)
     const lineNumber = builder.firstDialogueLineNumber + dialogueLines.length
     dialogueLines.push(builder.formatDialogue(cue, layout, offsetMs))

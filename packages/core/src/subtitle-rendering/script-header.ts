@@ -1,4 +1,4 @@
-import type { FontFace } from '../fonts'
+import { DEFAULT_FONT_FAMILY, type FontFace } from '../fonts'
 import type { FrameSize } from '../media'
 import type { AssHeader, SourceLine } from '../subtitles'
 import { formatColor, STYLE_FIELD_DEFAULTS, type StyleFields } from './ass-syntax'
@@ -38,7 +38,9 @@ export function createSrtHeader(
 ): ScriptHeader {
   const scale = STYLE_SHORT_SIDE / Math.min(frameSize.width, frameSize.height)
   const playWidth = Math.round(frameSize.width * scale)
-  const face = fonts.getFace(style.fontFamily)
+  const face = fonts.getFace(
+    fonts.hasFont(style.fontFamily) ? style.fontFamily : DEFAULT_FONT_FAMILY,
+  )
   const fields: StyleFields = {
     ...STYLE_FIELD_DEFAULTS,
     Fontname: face.family,

@@ -1,4 +1,4 @@
-import { DEFAULT_FONT_FAMILY } from '@subweld/core/fonts'
+import { SUBSTITUTE_FONT_FAMILY } from '@subweld/core/fonts'
 import { formatCount } from '@subweld/core/formatting'
 import type { SubtitleProblem } from '@subweld/core/subtitles'
 import { Button } from '@/components/Button'
@@ -21,7 +21,7 @@ export function MissingFontsNotice({ problems }: { problems: readonly SubtitlePr
     <Notice
       tone="warning"
       title={`${formatCount(names.length, 'font')} missing`}
-      message={`${list}${otherCount > 0 ? ` and ${otherCount} more` : ''}. Until you import ${names.length === 1 ? 'it' : 'them'}, ${DEFAULT_FONT_FAMILY} is used instead.`}
+      message={`${list}${otherCount > 0 ? ` and ${otherCount} more` : ''}. Until you import ${names.length === 1 ? 'it' : 'them'}, ${SUBSTITUTE_FONT_FAMILY} is used, which looks like Arial.`}
     >
       <Button isCompact variant="secondary" {...importFontAction} />
     </Notice>

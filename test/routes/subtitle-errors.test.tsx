@@ -95,6 +95,7 @@ describe('fixes', () => {
     await pressButton('Fix all (3)')
 
     await pressButton('Undo all')
+    await pressButton('Discard corrections')
 
     expect(await screen.findByText('3 errors in film.srt')).toBeOnTheScreen()
   })

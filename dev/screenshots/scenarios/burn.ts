@@ -146,6 +146,27 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'outside-video',
+    async run(session) {
+      const { open, tap, chooseFiles, waitForText, capture, page } = session
+      const srt = createSrt(['We left before dawn.', 'The path climbed through the pines.'])
+      await open()
+      await pickBurnInputs(session, 'dolomites.mp4', 'english.srt')
+      await tap('Change subtitles')
+      await chooseFiles({ name: 'part-2.srt', content: srt.replaceAll('00:00:', '00:04:') })
+      await waitForText('No subtitles would show')
+      await capture('no-visible-cue')
+      await tap('Change subtitles')
+      await chooseFiles({ name: 'timeline.srt', content: srt.replaceAll('00:00:', '01:00:') })
+      await waitForText('Move 1 hour earlier')
+      await capture('timeline-start')
+      await tap('Move 1 hour earlier')
+      await page.getByRole('button', { name: /2 corrections/ }).click()
+      await tap('Undo all')
+      await capture('undo-all')
+    },
+  },
+  {
     name: 'many-problems',
     async run({ open, tap, chooseFiles, waitForText, capture, page }) {
       await open()

@@ -26,7 +26,7 @@ export function EncodingSheet({ document, onClose }: EncodingSheetProps) {
   return (
     <BottomSheet
       title="Choose encoding"
-      message="Pick the line that reads correctly."
+      message={`Pick the line that reads correctly.${document.edits.size > 0 ? ' A line that changes with the encoding loses your correction.' : ''}`}
       footer={<Button label={`Use ${formatEncoding(selectedEncoding)}`} onPress={applyEncoding} />}
       onClose={onClose}
     >

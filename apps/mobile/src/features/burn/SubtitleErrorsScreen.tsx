@@ -77,7 +77,7 @@ function ProblemReview({ document, initialTab }: ProblemReviewProps) {
               <Button
                 variant="secondary"
                 label="Undo all"
-                onPress={() => void burnDraft.getState().undoAllCorrections()}
+                onPress={() => openSheet({ type: 'undoAll' })}
               />
             ) : (
               <Button variant="secondary" label="Replace subtitle" onPress={replaceSubtitle} />

@@ -13,6 +13,7 @@ export type SubtitleSheet =
   | { type: 'encoding' }
   | { type: 'shift' }
   | { type: 'replace' }
+  | { type: 'undoAll' }
 
 /** Holds a screen's open sheet. Pass `sheet` and `closeSheet` to a `SubtitleSheetHost`. */
 export function useSubtitleSheets() {
@@ -46,6 +47,24 @@ export function SubtitleSheetHost({ sheet, onClose }: SubtitleSheetHostProps) {
       return <EncodingSheet document={document} onClose={onClose} />
     case 'shift':
       return <ShiftTimingSheet document={document} onClose={onClose} />
+    case 'undoAll':
+      return (
+        <BottomSheet
+          title="Undo all corrections?"
+          message={`Every fix and edit to ${document.name} is discarded, including what you typed.`}
+          onClose={onClose}
+        >
+          <Button
+            variant="danger"
+            label="Discard corrections"
+            onPress={() => {
+              onClose()
+              void burnDraft.getState().undoAllCorrections()
+            }}
+          />
+          <Button variant="secondary" label="Keep them" onPress={onClose} />
+        </BottomSheet>
+      )
     case 'replace':
       return (
         <BottomSheet

@@ -33,11 +33,11 @@ export function DeleteFontSheet({ font, onClose }: { font: Font; onClose: () => 
   return (
     <BottomSheet
       title={`Delete ${getFontLabel(font)}?`}
-      message={`Jobs that you have already started keep this font. A style that needs it changes to ${DEFAULT_FONT_FAMILY}. Your original file isn’t affected.`}
+      message={`Jobs that you have already started keep this font. An SRT style that uses it changes to ${DEFAULT_FONT_FAMILY}. Your original file isn’t affected.`}
       onClose={onClose}
     >
       <Button label="Delete font" variant="danger" onPress={() => void deleteFont()} />
-      <Button label="Keep font" variant="plain" onPress={onClose} />
+      <Button label="Keep font" variant="secondary" onPress={onClose} />
     </BottomSheet>
   )
 }

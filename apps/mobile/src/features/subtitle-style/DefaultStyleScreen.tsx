@@ -72,7 +72,7 @@ export function DefaultStyleScreen() {
           <Button label="Reset style" variant="danger" onPress={resetStyle} />
           <Button
             label="Keep my style"
-            variant="plain"
+            variant="secondary"
             onPress={() => setIsResetSheetOpen(false)}
           />
         </BottomSheet>

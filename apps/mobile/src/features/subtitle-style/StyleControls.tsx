@@ -59,6 +59,34 @@ export function StyleControls({ style, onChange }: StyleControlsProps) {
           }
           onPress={openFontSheet}
         />
+        <SliderRow
+          label="Size"
+          unit="pt"
+          value={style.sizePt}
+          range={STYLE_LIMITS.sizePt}
+          onChange={(sizePt) => onChange({ sizePt })}
+        />
+        <ColorRow
+          label="Text colour"
+          value={style.primaryColor}
+          onChange={(primaryColor) => onChange({ primaryColor })}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SliderRow
+          label="Outline width"
+          unit="px"
+          value={style.outlineWidth}
+          range={STYLE_LIMITS.outlineWidth}
+          onChange={(outlineWidth) => onChange({ outlineWidth })}
+        />
+        <ColorRow
+          label="Outline colour"
+          value={style.outlineColor}
+          onChange={(outlineColor) => onChange({ outlineColor })}
+        />
+      </RowGroup>
+      <RowGroup>
         <View style={styles.positionRow}>
           <AppText style={styles.positionLabel}>Position</AppText>
           <View role="radiogroup" aria-label="Position" style={styles.positions}>
@@ -72,20 +100,6 @@ export function StyleControls({ style, onChange }: StyleControlsProps) {
             ))}
           </View>
         </View>
-        <SliderRow
-          label="Size"
-          unit="pt"
-          value={style.sizePt}
-          range={STYLE_LIMITS.sizePt}
-          onChange={(sizePt) => onChange({ sizePt })}
-        />
-        <SliderRow
-          label="Outline width"
-          unit="px"
-          value={style.outlineWidth}
-          range={STYLE_LIMITS.outlineWidth}
-          onChange={(outlineWidth) => onChange({ outlineWidth })}
-        />
         {style.position !== 'middle' && (
           <SliderRow
             label={style.position === 'top' ? 'Top margin' : 'Bottom margin'}
@@ -95,18 +109,6 @@ export function StyleControls({ style, onChange }: StyleControlsProps) {
             onChange={(marginV) => onChange({ marginV })}
           />
         )}
-      </RowGroup>
-      <RowGroup>
-        <ColorRow
-          label="Text colour"
-          value={style.primaryColor}
-          onChange={(primaryColor) => onChange({ primaryColor })}
-        />
-        <ColorRow
-          label="Outline colour"
-          value={style.outlineColor}
-          onChange={(outlineColor) => onChange({ outlineColor })}
-        />
       </RowGroup>
       {isFontSheetOpen && (
         <FontSheet

@@ -4,8 +4,8 @@ import Combine from 'lucide-react-native/icons/combine'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { Landscape } from '@/components/Landscape'
 import { colors, radii, spacing } from '@/theme/tokens'
-import { Landscape } from './Landscape'
 
 export function EmptyHome() {
   return (

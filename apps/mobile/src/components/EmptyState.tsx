@@ -5,7 +5,9 @@ import { colors, getTint, radii, spacing, type Tone } from '@/theme/tokens'
 import { AppText } from './AppText'
 
 interface EmptyStateProps {
-  icon: LucideIcon
+  /** Pass either an icon or an illustration. */
+  icon?: LucideIcon
+  illustration?: ReactNode
   tone?: Tone
   title: string
   message: string
@@ -16,6 +18,7 @@ interface EmptyStateProps {
 /** Fills a screen or list that has nothing to show, and says what to do next. */
 export function EmptyState({
   icon: Icon,
+  illustration,
   tone = 'secondary',
   title,
   message,
@@ -23,9 +26,12 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <View style={[styles.iconTile, { backgroundColor: getTint(tone) }]}>
-        <Icon size={30} color={colors[tone]} />
-      </View>
+      {illustration}
+      {Icon && (
+        <View style={[styles.iconTile, { backgroundColor: getTint(tone) }]}>
+          <Icon size={30} color={colors[tone]} />
+        </View>
+      )}
       <AppText role="heading" variant="header" isCentered>
         {title}
       </AppText>

@@ -2,7 +2,6 @@ import { formatClockTime, formatCount } from '@subweld/core/formatting'
 import { getTotalDurationMs, MAX_CLIP_COUNT } from '@subweld/core/media'
 import { router } from 'expo-router'
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down'
-import Combine from 'lucide-react-native/icons/combine'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -20,6 +19,7 @@ import { useMergeJobRequest } from '@/hooks/use-job-request'
 import { useStores } from '@/stores/stores-context'
 import { spacing } from '@/theme/tokens'
 import { ClipList } from './ClipList'
+import { ClipStrip } from './ClipStrip'
 import { FrameSizeNotice } from './FrameSizeNotice'
 import { MergeModeNotice } from './MergeModeNotice'
 import { PickResultNotices } from './PickResultNotices'
@@ -83,8 +83,7 @@ export function MergeScreen() {
           <>
             {pickResultNotices}
             <EmptyState
-              icon={Combine}
-              tone="accent"
+              illustration={<ClipStrip />}
               title="Pick the clips to join"
               message={`Add 2 to ${MAX_CLIP_COUNT} clips, then drag them into order. Matching clips join in seconds, with no loss of quality.`}
             />

@@ -1,7 +1,12 @@
 import { JobError } from '@subweld/core/encoding'
 import type { UserFacingError } from '@subweld/core/errors'
 import { formatClockTime } from '@subweld/core/formatting'
-import type { Job, JobRequest, RunProgress } from '@subweld/core/jobs'
+import {
+  getNoSubtitlesWarning,
+  type Job,
+  type JobRequest,
+  type RunProgress,
+} from '@subweld/core/jobs'
 
 function formatProgress({ stage, progress, speed, remainingMs, resumedProgress }: RunProgress) {
   return [
@@ -29,6 +34,8 @@ export function printJob(job: Job, log: string[]): void {
   const inputIds = job.inputs.map(({ id }) => id)
   const relatedIds = { subtitleId: job.subtitle?.id ?? null, styleId: job.style?.id ?? null }
   console.log(JSON.stringify({ ...job, inputIds, ...relatedIds, log }))
+  const warning = getNoSubtitlesWarning(job)
+  if (warning) console.error(`warning: ${warning}`)
   if (job.errorMessage) console.error(`error: ${job.errorMessage}`)
   if (job.status !== 'succeeded') process.exitCode = 1
 }

@@ -68,6 +68,7 @@ export function createJobSeeder(services: HostServices, samplesDirectory: string
       valid: true,
       problems: [],
       offsetMs: 0,
+      hasVisibleCue: true,
       posterTimeMs: 2500,
       track,
     }

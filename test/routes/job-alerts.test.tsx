@@ -69,6 +69,21 @@ test('a failure sends a notification with its cause', async () => {
   })
 })
 
+test('a burn with no cue inside the video is not announced as burned in', async () => {
+  const app = await renderAppWithJobs([])
+  app.services.notifier.getPermission.mockResolvedValue('granted')
+  await enqueueBurn(app, { offsetMs: 60_000 })
+
+  const notification = await waitForNotification(app.services)
+  tapNotification(app.services, notification.jobId)
+
+  expect(notification).toMatchObject({
+    title: 'holiday has no subtitles',
+    body: expect.stringContaining('No subtitles are visible'),
+  })
+  expect(await screen.findByText('Saved without subtitles')).toBeOnTheScreen()
+})
+
 test('the notification is sent with the UI unmounted and timers stopped', async () => {
   const app = await renderRunningJob()
   const notification = new Promise((resolve) =>

@@ -73,14 +73,14 @@ export async function createLoopedVideo(durationSeconds) {
 /** Queues a burn of a 2 s clip, named `name`. */
 export async function enqueueBurn(
   { services, stores },
-  { name = 'holiday', video = getPickedFixture('baseline.mp4') } = {},
+  { name = 'holiday', video = getPickedFixture('baseline.mp4'), offsetMs = 0 } = {},
 ) {
   const document = await loadSubtitle(services, getPickedFixture('cue_300ms_to_800ms.srt'), {})
   const request = createJobRequest({
     type: 'burn',
     name,
     inputs: [await importVideo(services, video)],
-    subtitle: { document, style: DEFAULT_SUBTITLE_STYLE, offsetMs: 0, importedFonts: [] },
+    subtitle: { document, style: DEFAULT_SUBTITLE_STYLE, offsetMs, importedFonts: [] },
   })
   services.advanceClock(1)
   return stores.jobQueue.enqueueJob(request, { isPremium: false })

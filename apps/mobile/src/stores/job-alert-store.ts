@@ -1,10 +1,10 @@
-import type { Job, JobQueue } from '@subweld/core/jobs'
+import { getNoSubtitlesWarning, type Job, type JobQueue } from '@subweld/core/jobs'
 import type { JobNotification, Notifier } from '@subweld/core/services'
 import { createStore } from 'zustand/vanilla'
 import { getSuccessTitle } from './job-outputs'
 
 export interface JobAlert extends JobNotification {
-  tone: 'success' | 'danger'
+  tone: 'success' | 'warning' | 'danger'
 }
 
 interface JobAlertState {
@@ -16,12 +16,15 @@ interface JobAlertState {
 }
 
 export function createFinishedAlert(job: Job): JobAlert {
-  if (job.status === 'succeeded') {
-    const body = `${getSuccessTitle(job)}. Tap to open.`
-    return { jobId: job.id, tone: 'success', title: `${job.name} is done`, body }
+  const { id: jobId, name } = job
+  if (job.status !== 'succeeded') {
+    const body = job.errorMessage ?? 'Tap to see what went wrong.'
+    return { jobId, tone: 'danger', title: `${name} failed`, body }
   }
-  const body = job.errorMessage ?? 'Tap to see what went wrong.'
-  return { jobId: job.id, tone: 'danger', title: `${job.name} failed`, body }
+  const warning = getNoSubtitlesWarning(job)
+  if (warning) return { jobId, tone: 'warning', title: `${name} has no subtitles`, body: warning }
+  const body = `${getSuccessTitle(job)}. Tap to open.`
+  return { jobId, tone: 'success', title: `${name} is done`, body }
 }
 
 /**

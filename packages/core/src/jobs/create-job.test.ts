@@ -113,6 +113,18 @@ test.each([
   expect(job.subtitle.posterTimeMs).toBe(expectedMs)
 })
 
+test.each([
+  [0, true],
+  [-600_000, false],
+])('with an offset of %i ms, hasVisibleCue is %s', async (offsetMs, expected) => {
+  const phone = createTestPhone()
+  const app = await phone.launch()
+
+  const job = await app.enqueue(await createBurnFields(phone, VALID_SRT, offsetMs))
+
+  expect(job.subtitle.hasVisibleCue).toBe(expected)
+})
+
 test('a job that cannot be stored is not queued and leaves no file', async () => {
   const phone = createTestPhone()
   const app = await phone.launch()

@@ -12,3 +12,9 @@ export function isJobRetryable({ status }: Job): boolean {
 export function isJobInterrupted({ status, errorMessage }: Job): boolean {
   return status === 'failed' && errorMessage === INTERRUPTED_MESSAGE
 }
+
+/** Returns a warning in the user's words when a burn's output shows no subtitles, and else null. */
+export function getNoSubtitlesWarning({ subtitle }: Job): string | null {
+  if (!subtitle || subtitle.hasVisibleCue) return null
+  return `No subtitles are visible: no cue of ${subtitle.name} falls inside the video.`
+}

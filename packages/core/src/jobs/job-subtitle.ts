@@ -3,7 +3,7 @@ import { UserFacingError } from '../errors'
 import type { Font } from '../fonts'
 import type { MediaInput } from '../media'
 import { prepareSubtitleTrack } from '../subtitle-rendering'
-import { loadSubtitle, serializeSubtitle, type Cue } from '../subtitles'
+import { hasVisibleCue, loadSubtitle, serializeSubtitle, type Cue } from '../subtitles'
 import type { Job, SubtitleFile } from './job'
 import { getJobUris, getTrackDirectoryUri } from './job-files'
 import type { SubtitleRequest } from './job-request'
@@ -53,9 +53,20 @@ export async function writeJobSubtitle(
     directoryUri: getTrackDirectoryUri(job.id, id),
   })
   const { name, format, encoding, cueCount, valid, cues } = document
-  const posterTimeMs = choosePosterTimeMs(cues, offsetMs, video)
-  const file = { id, uri, name, format, encoding, cueCount, valid }
-  return { ...file, problems: [], offsetMs, track, posterTimeMs }
+  return {
+    id,
+    uri,
+    name,
+    format,
+    encoding,
+    cueCount,
+    valid,
+    problems: [],
+    offsetMs,
+    track,
+    hasVisibleCue: hasVisibleCue(cues, { videoDurationMs: video.durationMs, offsetMs }),
+    posterTimeMs: choosePosterTimeMs(cues, offsetMs, video),
+  }
 }
 
 /** Builds the track again from the job's copy: its layout and attached fonts come from the video. */

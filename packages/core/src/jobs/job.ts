@@ -17,6 +17,8 @@ const subtitleFileSchema = z.object({
   problems: z.array(subtitleProblemSchema),
   offsetMs: z.int(),
   track: subtitleTrackSchema,
+  /** False when every cue falls outside the video, so that the output shows no subtitles. */
+  hasVisibleCue: z.boolean(),
   /** An output time at which a cue is on screen. */
   posterTimeMs: z.int(),
 })

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleX from 'lucide-react-native/icons/circle-x'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -12,6 +13,7 @@ import type { JobAlert } from '@/stores/job-alert-store'
 import { colors, contentColumn, radii, spacing } from '@/theme/tokens'
 
 const VISIBLE_DURATION_MS = 8000
+const TONE_ICONS = { success: CircleCheck, warning: TriangleAlert, danger: CircleX }
 
 interface JobBannerProps {
   alert: JobAlert
@@ -23,7 +25,7 @@ interface JobBannerProps {
 export function JobBanner({ alert, onOpen, onDismiss }: JobBannerProps) {
   const insets = useSafeAreaInsets()
   const { jobId, tone, title, body } = alert
-  const Icon = tone === 'success' ? CircleCheck : CircleX
+  const Icon = TONE_ICONS[tone]
 
   useEffect(() => {
     const timeout = setTimeout(() => onDismiss(jobId), VISIBLE_DURATION_MS)

@@ -1,6 +1,6 @@
 import { describeOutput } from '@subweld/core/encoding'
 import { formatClockTime, formatFileSize } from '@subweld/core/formatting'
-import type { Job } from '@subweld/core/jobs'
+import { getNoSubtitlesWarning, type Job } from '@subweld/core/jobs'
 import { router } from 'expo-router'
 import FileX from 'lucide-react-native/icons/file-x'
 import Trash from 'lucide-react-native/icons/trash'
@@ -30,14 +30,18 @@ function OutputNotice({ job, hasOutputFile }: { job: Job; hasOutputFile: boolean
     const message = `${fileName} is no longer in ${directoryName}. It was moved, renamed or deleted outside Subweld.`
     return <Notice tone="warning" icon={FileX} title="Output moved or deleted" message={message} />
   }
-  if (job.isOutputRedirected) {
-    const message = `The folder “${job.outputDirectory?.name}” couldn’t be reached, so ${fileName} was kept in App documents.`
-    return <Notice tone="warning" title="Saved in App documents instead" message={message} />
+  const locationText = job.isOutputRedirected
+    ? `The folder “${job.outputDirectory?.name}” couldn’t be reached, so ${fileName} was kept in App documents.`
+    : `Saved as ${fileName} in ${directoryName}.`
+  const warning = getNoSubtitlesWarning(job)
+  if (warning) {
+    const message = `${warning} ${locationText}`
+    return <Notice tone="warning" title="Saved without subtitles" message={message} />
   }
-  const title = getSuccessTitle(job)
-  return (
-    <Notice tone="success" title={title} message={`Saved as ${fileName} in ${directoryName}.`} />
-  )
+  if (job.isOutputRedirected) {
+    return <Notice tone="warning" title="Saved in App documents instead" message={locationText} />
+  }
+  return <Notice tone="success" title={getSuccessTitle(job)} message={locationText} />
 }
 
 export function SucceededJobDetail({ job }: { job: Job }) {

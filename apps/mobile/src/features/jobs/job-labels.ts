@@ -52,6 +52,7 @@ export function formatOutcome(job: Job): string {
   if (job.status === 'failed') return job.errorMessage ?? 'Something went wrong'
   if (job.status !== 'succeeded') return 'Nothing was saved'
   const size = job.outputUri === null ? 'Output deleted' : formatFileSize(job.outputBytes ?? 0)
+  if (job.subtitle?.hasVisibleCue === false) return `${size} · no subtitles visible`
   const runTime = formatRunTime(job)
   return runTime === null ? size : `${size} · took ${runTime}`
 }

@@ -32,6 +32,8 @@ function buildBundle() {
     entryPoints: [path.join(__dirname, 'main.ts')],
     bundle: true,
     platform: 'node',
+    // It loads a native addon from its own directory.
+    external: ['fs-native-extensions'],
     metafile: true,
     write: false,
   })

@@ -6,6 +6,7 @@ import type { BackgroundExecution } from '@subweld/core/services'
 import { resolveHostPath } from '../host/host-paths'
 import { createHostServices, type HostServices } from '../host/host-services'
 import { printJob, printProgress } from './job-report'
+import { lockDataDirectory } from './lock-data-directory'
 import type { QueueOptions } from './options'
 
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
@@ -40,6 +41,7 @@ export async function runQueueSession(
   const dataDirectory = path.resolve(
     options.dataDirectory ?? fs.mkdtempSync(path.join(os.tmpdir(), 'subweld-cli-')),
   )
+  if (options.dataDirectory) lockDataDirectory(dataDirectory)
   const services = {
     ...createHostServices(dataDirectory),
     backgroundExecution: createSignalBackgroundExecution(),

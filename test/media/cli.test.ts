@@ -12,6 +12,7 @@ import { createTemporaryDirectory } from '../support/temporary-directory'
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..')
 const BURN_ARGUMENTS = ['burn', 'clip.mp4', 'talk.srt', '--output', 'out/result.mp4']
+const QUEUE_OPTIONS = ['--data-directory', 'data', '--segment-duration', '1']
 
 /** A working directory with a clip and subtitles, and a temporary directory of its own. */
 function createWorkspace() {
@@ -36,7 +37,12 @@ function createWorkspace() {
   const startCli = (...args: string[]) =>
     startProcess(process.execPath, [path.join(ROOT_DIRECTORY, 'dev/cli/launch.cjs'), ...args])
   const runCli = (...args: string[]) => startCli(...args).result
-  return { getPath, runCli, startCli, startProcess, temporaryDirectory }
+  /** Replaces the clip with one that takes many segments. */
+  function lengthenClip() {
+    const loopArguments = ['-stream_loop', '9', '-i', getFixturePath('audio_none.mp4')]
+    return runFfmpeg([...loopArguments, '-c', 'copy', getPath('clip.mp4')])
+  }
+  return { getPath, lengthenClip, runCli, startCli, startProcess, temporaryDirectory }
 }
 
 test('--help lists the commands', async () => {
@@ -99,6 +105,15 @@ test('burn prints the job on stdout and its progress on stderr', async () => {
     log: expect.arrayContaining([expect.stringContaining('libx264')]),
   })
   expect(stderr).toContain('100%')
+  expect(exitCode).toBe(0)
+})
+
+test('burn warns when no cue falls inside the video', async () => {
+  const { runCli } = createWorkspace()
+
+  const { stderr, exitCode } = await runCli(...BURN_ARGUMENTS, '--offset-ms', '60000')
+
+  expect(stderr).toContain('warning: No subtitles are visible')
   expect(exitCode).toBe(0)
 })
 
@@ -173,15 +188,13 @@ test('merge applies the output settings', async () => {
 test.each(['SIGINT', 'SIGKILL'] as const)(
   'after %s, retry resumes and writes to the original output path',
   async (signal) => {
-    const { getPath, runCli, startCli } = createWorkspace()
-    const loopArguments = ['-stream_loop', '9', '-i', getFixturePath('audio_none.mp4')]
-    await runFfmpeg([...loopArguments, '-c', 'copy', getPath('clip.mp4')])
-    const queueOptions = ['--data-directory', 'data', '--segment-duration', '1']
-    const { child, result } = startCli(...BURN_ARGUMENTS, ...queueOptions)
+    const { getPath, lengthenClip, runCli, startCli } = createWorkspace()
+    await lengthenClip()
+    const { child, result } = startCli(...BURN_ARGUMENTS, ...QUEUE_OPTIONS)
     child.stderr.on('data', (chunk) => /encoding [1-9]\d%/.test(chunk) && child.kill(signal))
     expect((await result).exitCode).not.toBe(0)
 
-    const { stdout, stderr, exitCode } = await runCli('retry', ...queueOptions)
+    const { stdout, stderr, exitCode } = await runCli('retry', ...QUEUE_OPTIONS)
 
     expect(JSON.parse(stdout).outputUri).toBe(pathToFileURL(getPath('out/result.mp4')).href)
     expect(stderr).toMatch(/saving 100%.*resuming from \d+%/)
@@ -189,6 +202,23 @@ test.each(['SIGINT', 'SIGKILL'] as const)(
     expect(exitCode).toBe(0)
   },
 )
+
+test('a second process is refused the data directory, and the first job succeeds', async () => {
+  const { lengthenClip, runCli, startCli } = createWorkspace()
+  await lengthenClip()
+  const { child, result } = startCli(...BURN_ARGUMENTS, ...QUEUE_OPTIONS)
+  await once(child.stderr, 'data')
+  // Suspended, so that it cannot finish before the second process starts.
+  child.kill('SIGSTOP')
+
+  const secondResult = await runCli('retry', ...QUEUE_OPTIONS).finally(() => child.kill('SIGCONT'))
+
+  expect(secondResult).toMatchObject({
+    stderr: expect.stringContaining('in use by another process'),
+    exitCode: 1,
+  })
+  expect((await result).exitCode).toBe(0)
+})
 
 test('retry says when there is no failed job', async () => {
   const { runCli, temporaryDirectory } = createWorkspace()

@@ -56,8 +56,7 @@ export async function replaceInput(
     const fonts = context.getImportedFonts()
     const subtitle = await rebuildJobSubtitle(context.services, editedJob, job.subtitle, fonts)
     return { ...editedJob, subtitle, progress: 0 }
-  })
-  await context.fileCleaner.releaseInputs(previousInputs)
+  }).finally(() => context.fileCleaner.releaseInputs([...previousInputs, replacement]))
 }
 
 export function replaceSubtitle(

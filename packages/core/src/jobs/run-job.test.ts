@@ -48,6 +48,16 @@ test('refuses to replace the input of a running job', async () => {
   await expect(replacement).rejects.toThrow('can’t be changed now')
 })
 
+test('a replacement that cannot be stored leaves no copy', async () => {
+  const { phone, app, inputs, id } = await failOnMissingInput()
+  const replacement = phone.pickInput()
+  phone.storage.setItem = () => Promise.reject(new Error('SQLITE_FULL'))
+
+  await expect(app.queue.replaceInput(id, inputs[1].id, replacement)).rejects.toThrow('SQLITE_FULL')
+
+  expect(phone.hasFile(replacement.uri)).toBe(false)
+})
+
 test.each([
   [2_900_000, 'Not enough storage. This job needs 3 MB, and 2.9 MB is free.'],
   [3_000_000, null],

@@ -30,6 +30,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }]
 const RETRY_BUTTON_WIDTH = 46
 /** Window width divided by font scale, below which the text needs the thumbnail's space. */
 const MIN_WIDTH_WITH_FULL_THUMBNAIL = 360
+/** In the same unit. Below it, the badge would leave room for only a few letters of the name. */
+const MIN_WIDTH_WITH_INLINE_BADGE = 280
 
 interface JobRowProps {
   job: Job
@@ -48,6 +50,7 @@ export function JobRow({ job, onRequestDeletion }: JobRowProps) {
   const isRunning = job.status === 'running'
   const isInterrupted = isJobInterrupted(job)
   const isNarrow = width / fontScale < MIN_WIDTH_WITH_FULL_THUMBNAIL
+  const hasInlineBadge = width / fontScale >= MIN_WIDTH_WITH_INLINE_BADGE
   const TypeIcon = job.type === 'burn' ? Captions : Combine
 
   function formatSummary() {
@@ -84,12 +87,12 @@ export function JobRow({ job, onRequestDeletion }: JobRowProps) {
             style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
           />
           <View style={styles.text}>
-            <View style={styles.line}>
+            <View style={hasInlineBadge ? styles.line : styles.stack}>
               <AppText
                 variant="strong"
                 numberOfLines={1}
                 ellipsizeMode="middle"
-                style={styles.fill}
+                style={hasInlineBadge ? styles.fill : styles.stackedName}
               >
                 {job.name}
               </AppText>
@@ -148,6 +151,8 @@ const styles = StyleSheet.create({
   narrowThumbnail: { width: 64 },
   text: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stack: { alignItems: 'flex-start', gap: 3 },
+  stackedName: { alignSelf: 'stretch' },
   fill: { flex: 1 },
   summary: { flexShrink: 1 },
   retry: { position: 'absolute', right: spacing.gap, bottom: 0 },

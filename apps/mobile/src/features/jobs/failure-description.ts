@@ -9,7 +9,7 @@ const FAILURE_TEXTS: Record<ErrorKind, { title: string; advice?: string }> = {
     title: 'The video couldn’t be saved',
     advice: 'Free up some space, then tap Retry.',
   },
-  engine: { title: 'The job stopped' },
+  engine: { title: 'The job stopped', advice: 'Tap Retry. The engine log has the details.' },
 }
 
 /** Says what happened to a failed job, and what to do next. */

@@ -6,6 +6,8 @@ interface EncoderControl {
   limitSpeed(speed: number): void
   /** The next video command to reach `processedMs` of output stays there until released or cancelled. */
   holdAt(processedMs: number): void
+  /** Resolves once a command has reached the time given to `holdAt`. */
+  waitUntilHeld(): Promise<void>
   /** Ends the hold. With `result`, the held command reports that in place of its own result. */
   release(result?: EncoderResult): void
   /** Keeps every probe waiting, until the returned function is called. */
@@ -24,6 +26,7 @@ type Hold = ReturnType<typeof createDeferred<EncoderResult | undefined>> & { pro
 export function createControlledEncoders(createEncoder: () => Encoder) {
   let speedArgs: string[] = []
   let hold: Hold | null = null
+  let holdArrival = createDeferred<void>()
   let probeHold = Promise.resolve()
   let runningCommandCount = 0
 
@@ -33,7 +36,9 @@ export function createControlledEncoders(createEncoder: () => Encoder) {
     },
     holdAt(processedMs) {
       hold = { ...createDeferred(), processedMs }
+      holdArrival = createDeferred()
     },
+    waitUntilHeld: () => holdArrival.promise,
     release(result) {
       hold?.resolve(result)
       hold = null
@@ -56,8 +61,10 @@ export function createControlledEncoders(createEncoder: () => Encoder) {
         const isAudioCommand = args.includes('-c:a')
         function reportProgress(progress: EncoderProgress) {
           if (reachedHold) return
-          if (!isAudioCommand && hold && progress.processedMs >= hold.processedMs)
+          if (!isAudioCommand && hold && progress.processedMs >= hold.processedMs) {
             reachedHold = hold
+            holdArrival.resolve()
+          }
           onProgress?.(reachedHold ? rewindProgress(progress, reachedHold.processedMs) : progress)
         }
         runningCommandCount += 1

@@ -24,7 +24,7 @@ export const scenarios: Scenario[] = [
       await seedJobs([{ id: 'merge', status: 'queued', videos: ['island.mov', 'lagoon.mp4'] }])
       encoder.holdAt(10_000)
       await open('/jobs/merge')
-      await waitForText(/^0:(1[6-9]|[23]\d) of/)
+      await encoder.waitUntilHeld()
       encoder.release({ status: 'interrupted', logLines: [] })
       encoder.holdAt(10_000)
       await waitForText('Retry continues from')
@@ -140,6 +140,7 @@ export const scenarios: Scenario[] = [
         { id: 'redirected', videos: ['lagoon.mp4'], outputDirectory, isOutputRedirected: true },
         { name: 'moved', videos: ['ferry.mp4', 'harbour.mp4'] },
         { name: 'unplayable' },
+        { name: 'shifted', subtitleChanges: { hasVisibleCue: false } },
       ])
       await services.fileStore.delete(`${DOCUMENTS_DIRECTORY_URI}/moved.mp4`)
       await services.fileStore.write(`${DOCUMENTS_DIRECTORY_URI}/unplayable.mp4`, 'not a video')
@@ -151,6 +152,11 @@ export const scenarios: Scenario[] = [
       await tap(/^moved/)
       await waitForText('Output moved or deleted')
       await capture('output-moved')
+
+      await tap('Back')
+      await tap(/^shifted/)
+      await waitForText('Saved without subtitles')
+      await capture('no-visible-cue')
 
       await tap('Back')
       await tap(/^unplayable/)

@@ -3,8 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useEffect, type ReactNode } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { colors, getTint, radii, spacing, type Tone } from '@/theme/tokens'
 import { AppText } from './AppText'
 
@@ -28,9 +29,7 @@ interface NoticeProps {
 /** A tinted message. Screen readers announce one whose tone is `danger`. */
 export function Notice({ tone, title, message, icon, children }: NoticeProps) {
   const Icon = icon ?? TONE_ICONS[tone]
-  useEffect(() => {
-    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`)
-  }, [tone, title, message])
+  useAnnouncement(tone === 'danger' ? `${title}. ${message ?? ''}` : null)
 
   return (
     <View style={[styles.notice, { backgroundColor: getTint(tone) }]}>

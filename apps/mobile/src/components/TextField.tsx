@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { useState, type ReactNode } from 'react'
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { useRef, useState, type ReactNode } from 'react'
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { colors, fontFamilies, radii, sizes, spacing, typography } from '@/theme/tokens'
-import { AppText } from './AppText'
+import { AnnouncedText } from './AnnouncedText'
 
 interface TextFieldProps extends TextInputProps {
   'aria-label': string
@@ -24,11 +24,19 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false)
+  const inputRef = useRef<TextInput>(null)
   return (
     <View style={styles.container}>
-      <View style={[styles.field, isFocused && styles.focused, !!errorMessage && styles.invalid]}>
+      {/* The input can be narrower than a touch target, so the whole field focuses it. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={[styles.field, isFocused && styles.focused, !!errorMessage && styles.invalid]}
+      >
         {Icon && <Icon size={sizes.icon} color={colors.secondary} />}
         <TextInput
+          ref={inputRef}
           autoCapitalize="none"
           autoCorrect={false}
           keyboardAppearance="dark"
@@ -47,11 +55,11 @@ export function TextField({
           {...inputProps}
         />
         {accessory}
-      </View>
+      </Pressable>
       {!!errorMessage && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AnnouncedText role="alert" variant="caption" color="danger">
           {errorMessage}
-        </AppText>
+        </AnnouncedText>
       )}
     </View>
   )

@@ -1,7 +1,7 @@
 import { createReplacements, type SubtitleDocument } from '@subweld/core/subtitles'
 import { Fragment, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { AnnouncedText } from '@/components/AnnouncedText'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
@@ -45,9 +45,9 @@ export function LineEditorSheet({ document, target, onClose }: LineEditorSheetPr
   const footer =
     status === 'confirmingDiscard' ? (
       <>
-        <AppText role="alert" variant="detail" color="secondary" isCentered>
+        <AnnouncedText role="alert" variant="detail" color="secondary" isCentered>
           Discard what you typed?
-        </AppText>
+        </AnnouncedText>
         <ButtonRow>
           <Button variant="secondary" label="Keep editing" onPress={() => setStatus('editing')} />
           <Button variant="danger" label="Discard" onPress={onClose} />

@@ -4,7 +4,7 @@ import type { SubtitleDocument } from '@subweld/core/subtitles'
 import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
+import { AnnouncedText } from '@/components/AnnouncedText'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import { DiscardGuard } from '@/components/DiscardGuard'
@@ -56,14 +56,13 @@ export function NewBurnScreen() {
         <>
           <ValidationProgress />
           {status && !isProgressShown && (
-            <AppText
-              aria-live="polite"
+            <AnnouncedText
               variant="detail"
               color={blockingReason ? 'secondary' : 'warning'}
               isCentered
             >
               {status}
-            </AppText>
+            </AnnouncedText>
           )}
           <ButtonRow>
             <Button

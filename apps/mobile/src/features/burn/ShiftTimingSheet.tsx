@@ -3,6 +3,7 @@ import { isInsideVideo, type SubtitleDocument } from '@subweld/core/subtitles'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { AnnouncedText } from '@/components/AnnouncedText'
 import { AppText } from '@/components/AppText'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
@@ -59,7 +60,7 @@ export function ShiftTimingSheet({ document, onClose }: ShiftTimingSheetProps) {
         </ButtonRow>
       }
     >
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" aria-label="Direction" style={styles.row}>
         <Chip label="Earlier" isSelected={isEarlier} onPress={() => setIsEarlier(true)} />
         <Chip label="Later" isSelected={!isEarlier} onPress={() => setIsEarlier(false)} />
       </View>
@@ -86,8 +87,7 @@ export function ShiftTimingSheet({ document, onClose }: ShiftTimingSheetProps) {
           />
         ))}
       </View>
-      <AppText
-        aria-live="polite"
+      <AnnouncedText
         variant="detail"
         color={hiddenCueCount > 0 ? 'warning' : 'secondary'}
         isTabular
@@ -96,7 +96,7 @@ export function ShiftTimingSheet({ document, onClose }: ShiftTimingSheetProps) {
         {hiddenCueCount > 0 || !firstCue
           ? `${formatCount(hiddenCueCount, 'cue')} will fall outside the video.`
           : `The first cue will show at ${formatCueTime(Math.max(0, firstCue.startMs + offsetMs))}.`}
-      </AppText>
+      </AnnouncedText>
     </BottomSheet>
   )
 }

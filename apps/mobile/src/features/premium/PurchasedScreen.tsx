@@ -1,11 +1,11 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { navigateBack } from '@/components/ScreenHeader'
 import { SectionLabel } from '@/components/SectionLabel'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useStores } from '@/stores/stores-context'
 import { OrderCard } from './OrderCard'
 import { PremiumFeatureList } from './PremiumFeatureList'
@@ -14,8 +14,8 @@ import { PremiumLayout } from './PremiumLayout'
 export function PurchasedScreen() {
   const { entitlement, registration, hasSaveFailed, saveRecord, registerPendingPurchase } =
     useStore(useStores().entitlement)
+  useAnnouncement('Premium is unlocked')
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility('Premium is unlocked')
     // The user may be here to copy the order number, which works only once it is registered.
     void registerPendingPurchase()
   }, [registerPendingPurchase])

@@ -6,7 +6,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { AnnouncedText } from '@/components/AnnouncedText'
 import { IconButton } from '@/components/IconButton'
 import { PreviewCard } from './PreviewCard'
 import { useSubtitlePreview } from './use-subtitle-preview'
@@ -45,8 +45,7 @@ export function CuePreview({ video, document, offsetMs, style }: CuePreviewProps
             isDisabled={index <= 0}
             onPress={() => setSteppedIndex(index - 1)}
           />
-          <AppText
-            aria-live="polite"
+          <AnnouncedText
             variant="detail"
             color="secondary"
             isTabular
@@ -55,9 +54,8 @@ export function CuePreview({ video, document, offsetMs, style }: CuePreviewProps
             maxFontSizeMultiplier={1.3}
             style={styles.position}
           >
-            Cue {cue.cueIndex.toLocaleString('en')} of {document.cueCount.toLocaleString('en')} ·{' '}
-            {formatClockTime(frameTimeMs)}
-          </AppText>
+            {`Cue ${cue.cueIndex.toLocaleString('en')} of ${document.cueCount.toLocaleString('en')} · ${formatClockTime(frameTimeMs)}`}
+          </AnnouncedText>
           <IconButton
             icon={ChevronRight}
             color="primary"

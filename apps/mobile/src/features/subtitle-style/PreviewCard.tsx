@@ -3,7 +3,7 @@ import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
-import { AppText } from '@/components/AppText'
+import { AnnouncedText } from '@/components/AnnouncedText'
 import { Card } from '@/components/Card'
 import { TextButton } from '@/components/TextButton'
 import { useServices } from '@/stores/stores-context'
@@ -67,9 +67,9 @@ export function PreviewCard({ preview, frameSize, cueText, toolbar }: PreviewCar
           )}
           {preview.hasFailed && !preview.isLoading && (
             <>
-              <AppText role="alert" variant="detail" color="secondary" isCentered>
+              <AnnouncedText role="alert" variant="detail" color="secondary" isCentered>
                 The preview couldn’t be drawn.
-              </AppText>
+              </AnnouncedText>
               <TextButton label="Try again" onPress={preview.retry} />
             </>
           )}

@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
 import { useEffect, useState } from 'react'
-import { BottomSheet } from './BottomSheet'
-import { Button } from './Button'
+import { ConfirmationSheet } from './ConfirmationSheet'
 
 interface DiscardGuardProps {
   /** Whether leaving the screen would lose something that the user set up. */
@@ -24,22 +23,14 @@ export function DiscardGuard({ hasChanges, onLeave }: DiscardGuardProps) {
   useEffect(() => onLeave, [onLeave])
 
   if (!pendingAction) return null
-  const close = () => setPendingAction(null)
   return (
-    <BottomSheet
+    <ConfirmationSheet
       title="Discard this job?"
       message="It hasn’t started yet. Your original files stay as they are."
-      onClose={close}
-    >
-      <Button
-        variant="danger"
-        label="Discard"
-        onPress={() => {
-          close()
-          navigation.dispatch(pendingAction)
-        }}
-      />
-      <Button variant="secondary" label="Keep editing" onPress={close} />
-    </BottomSheet>
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(pendingAction)}
+      onClose={() => setPendingAction(null)}
+    />
   )
 }

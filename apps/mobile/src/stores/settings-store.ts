@@ -6,6 +6,9 @@ import { DEFAULT_SUBTITLE_STYLE, subtitleStyleSchema } from '@subweld/core/subti
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 
+/** What users read for an `outputDirectory` of null. */
+export const APP_DOCUMENTS_NAME = 'App documents'
+
 const settingsSchema = z.object({
   notificationsEnabled: z.boolean(),
   /** Null for app documents. */

@@ -25,7 +25,7 @@ export function CueListScreen() {
 }
 
 function CueList({ document }: { document: SubtitleDocument }) {
-  const { sheet, openSheet, closeSheet } = useSubtitleSheets()
+  const { sheet, openSheet, dismissSheet } = useSubtitleSheets()
   const [query, setQuery] = useState('')
   const deferredQuery = useDeferredValue(query)
   const cues = searchCues(document, deferredQuery)
@@ -73,7 +73,7 @@ function CueList({ document }: { document: SubtitleDocument }) {
           </EmptyState>
         }
       />
-      <SubtitleSheetHost sheet={sheet} onClose={closeSheet} />
+      <SubtitleSheetHost sheet={sheet} onClose={dismissSheet} />
     </Screen>
   )
 }

@@ -41,7 +41,7 @@ function ProblemReview({ document, initialTab }: ProblemReviewProps) {
   const { device } = useServices()
   const { burnDraft } = useStores()
   const isValidating = useStore(burnDraft, (state) => state.validationProgress !== null)
-  const { sheet, openSheet, closeSheet, replaceSubtitle } = useSubtitleSheets()
+  const { sheet, openSheet, dismissSheet, replaceSubtitle } = useSubtitleSheets()
   const [selectedTab, setSelectedTab] = useState(initialTab)
   // Edits from Fix all or an earlier visit. They could bury the problems that remain.
   const [earlierEdits, setEarlierEdits] = useState(document.edits)
@@ -117,7 +117,7 @@ function ProblemReview({ document, initialTab }: ProblemReviewProps) {
           )
         }
       />
-      <SubtitleSheetHost sheet={sheet} onClose={closeSheet} />
+      <SubtitleSheetHost sheet={sheet} onClose={dismissSheet} />
     </Screen>
   )
 }

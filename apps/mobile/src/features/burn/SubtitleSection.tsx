@@ -28,7 +28,7 @@ export function SubtitleSection() {
   const { burnDraft } = useStores()
   const document = useStore(burnDraft, (state) => state.document)
   const isValidating = useStore(burnDraft, (state) => state.validationProgress !== null)
-  const { sheet, openSheet, closeSheet, replaceSubtitle } = useSubtitleSheets()
+  const { sheet, openSheet, dismissSheet, replaceSubtitle } = useSubtitleSheets()
 
   if (!document) {
     return (
@@ -87,7 +87,7 @@ export function SubtitleSection() {
           onOpenSheet={openSheet}
         />
       )}
-      <SubtitleSheetHost sheet={sheet} onClose={closeSheet} />
+      <SubtitleSheetHost sheet={sheet} onClose={dismissSheet} />
     </>
   )
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
-import { BottomSheet } from '@/components/BottomSheet'
-import { Button } from '@/components/Button'
+import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { useStores } from '@/stores/stores-context'
 import type { EditorTarget } from './editor-target'
 import { EncodingSheet } from './EncodingSheet'
@@ -15,7 +14,7 @@ export type SubtitleSheet =
   | { type: 'replace' }
   | { type: 'undoAll' }
 
-/** Holds a screen's open sheet. Pass `sheet` and `closeSheet` to a `SubtitleSheetHost`. */
+/** Holds a screen's open sheet. Pass `sheet` and `dismissSheet` to a `SubtitleSheetHost`. */
 export function useSubtitleSheets() {
   const { burnDraft } = useStores()
   const [sheet, openSheet] = useState<SubtitleSheet | null>(null)
@@ -27,7 +26,7 @@ export function useSubtitleSheets() {
     else void pickSubtitle()
   }
 
-  return { sheet, openSheet, closeSheet: () => openSheet(null), replaceSubtitle }
+  return { sheet, openSheet, dismissSheet: () => openSheet(null), replaceSubtitle }
 }
 
 interface SubtitleSheetHostProps {
@@ -49,39 +48,25 @@ export function SubtitleSheetHost({ sheet, onClose }: SubtitleSheetHostProps) {
       return <ShiftTimingSheet document={document} onClose={onClose} />
     case 'undoAll':
       return (
-        <BottomSheet
+        <ConfirmationSheet
           title="Undo all corrections?"
           message={`Every fix and edit to ${document.name} is discarded, including what you typed.`}
+          confirmLabel="Discard corrections"
+          cancelLabel="Keep them"
+          onConfirm={() => void burnDraft.getState().undoAllCorrections()}
           onClose={onClose}
-        >
-          <Button
-            variant="danger"
-            label="Discard corrections"
-            onPress={() => {
-              onClose()
-              void burnDraft.getState().undoAllCorrections()
-            }}
-          />
-          <Button variant="secondary" label="Keep them" onPress={onClose} />
-        </BottomSheet>
+        />
       )
     case 'replace':
       return (
-        <BottomSheet
+        <ConfirmationSheet
           title="Replace these subtitles?"
           message={`Your corrections to ${document.name} won’t carry over to another file.`}
+          confirmLabel="Pick another file"
+          cancelLabel="Keep these"
+          onConfirm={() => void burnDraft.getState().pickSubtitle()}
           onClose={onClose}
-        >
-          <Button
-            variant="danger"
-            label="Pick another file"
-            onPress={() => {
-              onClose()
-              void burnDraft.getState().pickSubtitle()
-            }}
-          />
-          <Button variant="secondary" label="Keep these" onPress={onClose} />
-        </BottomSheet>
+        />
       )
   }
 }

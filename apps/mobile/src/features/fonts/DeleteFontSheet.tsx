@@ -1,6 +1,5 @@
 import { DEFAULT_FONT_FAMILY, getFontLabel, getPrimaryFaces, type Font } from '@subweld/core/fonts'
-import { BottomSheet } from '@/components/BottomSheet'
-import { Button } from '@/components/Button'
+import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { useServices, useStores } from '@/stores/stores-context'
 
 export function DeleteFontSheet({ font, onClose }: { font: Font; onClose: () => void }) {
@@ -20,7 +19,6 @@ export function DeleteFontSheet({ font, onClose }: { font: Font; onClose: () => 
   }
 
   async function deleteFont() {
-    onClose()
     device.playHaptic('impact')
     try {
       await fonts.getState().deleteFont(font)
@@ -31,13 +29,13 @@ export function DeleteFontSheet({ font, onClose }: { font: Font; onClose: () => 
   }
 
   return (
-    <BottomSheet
+    <ConfirmationSheet
       title={`Delete ${getFontLabel(font)}?`}
       message={`Jobs that you have already started keep this font. An SRT style that uses it changes to ${DEFAULT_FONT_FAMILY}. Your original file isn’t affected.`}
+      confirmLabel="Delete font"
+      cancelLabel="Keep font"
+      onConfirm={() => void deleteFont()}
       onClose={onClose}
-    >
-      <Button label="Delete font" variant="danger" onPress={() => void deleteFont()} />
-      <Button label="Keep font" variant="secondary" onPress={onClose} />
-    </BottomSheet>
+    />
   )
 }

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionLabel } from '@/components/SectionLabel'
 import { TextField } from '@/components/TextField'
 import { useStartJob } from '@/hooks/use-start-job'
+import { APP_DOCUMENTS_NAME } from '@/stores/settings-store'
 import { useStores } from '@/stores/stores-context'
 import { AdvancedSection } from './AdvancedSection'
 import { AudioTrackSection } from './AudioTrackSection'
@@ -59,7 +60,10 @@ export function OutputSettingsScreen({
       />
       <AudioTrackSection inputs={request.inputs} onSelect={onSelectAudioTrack} />
       <AdvancedSection request={request} />
-      <StorageCard directoryName={request.outputDirectory?.name ?? 'App documents'} space={space} />
+      <StorageCard
+        directoryName={request.outputDirectory?.name ?? APP_DOCUMENTS_NAME}
+        space={space}
+      />
     </Screen>
   )
 }

@@ -9,9 +9,9 @@ import { useState } from 'react'
 import { useStore } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import { AppText } from '@/components/AppText'
-import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
+import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { Screen } from '@/components/Screen'
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader'
 import { useStores } from '@/stores/stores-context'
@@ -32,11 +32,6 @@ export function DefaultStyleScreen() {
   function changeStyle(changes: Partial<SubtitleStyle>) {
     const { defaultStyle, update } = settings.getState()
     void update({ defaultStyle: { ...defaultStyle, ...changes } })
-  }
-
-  function resetStyle() {
-    setIsResetSheetOpen(false)
-    changeStyle(DEFAULT_SUBTITLE_STYLE)
   }
 
   return (
@@ -64,18 +59,14 @@ export function DefaultStyleScreen() {
         New jobs with SRT subtitles start with this style.
       </AppText>
       {isResetSheetOpen && (
-        <BottomSheet
+        <ConfirmationSheet
           title="Reset the default style?"
           message="It goes back to white Inter with a black outline."
+          confirmLabel="Reset style"
+          cancelLabel="Keep my style"
+          onConfirm={() => changeStyle(DEFAULT_SUBTITLE_STYLE)}
           onClose={() => setIsResetSheetOpen(false)}
-        >
-          <Button label="Reset style" variant="danger" onPress={resetStyle} />
-          <Button
-            label="Keep my style"
-            variant="secondary"
-            onPress={() => setIsResetSheetOpen(false)}
-          />
-        </BottomSheet>
+        />
       )}
     </Screen>
   )

@@ -6,7 +6,7 @@ export const APP_DIRECTORY = path.resolve(__dirname, '../../apps/mobile')
 export const MODULES_DIRECTORY = path.join(APP_DIRECTORY, 'modules')
 export const MODULE_PACKAGES = ['file-access', 'media-encoder', 'store-billing']
 
-export type Platform = 'android' | 'ios'
+type Platform = 'android' | 'ios'
 
 const matchAll = (text: string, pattern: RegExp) => [...text.matchAll(pattern)]
 const describeFunction = (name: string, isAsync: boolean, parameterNames: string[]) =>

@@ -4,7 +4,7 @@ import { FileAccess } from '../../modules/file-access'
 let areaUrls: ReturnType<typeof FileAccess.prepareAppDirectories> | undefined
 
 /** Also encodes `!'*~`, with which Android cannot find the MIME type of a URL. */
-export function encodeUrlSegment(text: string): string {
+function encodeUrlSegment(text: string): string {
   return encodeURIComponent(text).replace(
     /[!'*~]/g,
     (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,

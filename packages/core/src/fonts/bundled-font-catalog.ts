@@ -1,4 +1,4 @@
-export interface BundledFontFamily {
+interface BundledFontFamily {
   family: string
   /** The npm package that holds the files, below `@expo-google-fonts`. */
   packageName: string

@@ -14,7 +14,7 @@ const RECORD_FORMAT = { version: 1, schema: fontSchema }
 /** Characters that end a font name in an ASS style or override tag. */
 const ASS_DELIMITER_PATTERN = /[,{}\\\r\n]/
 
-export type FontServices = Pick<Services, 'createId' | 'fileStore' | 'storage'>
+type FontServices = Pick<Services, 'createId' | 'fileStore' | 'storage'>
 
 /** Loads the imported fonts whose record and file can be read. */
 export async function loadImportedFonts({ fileStore, storage }: FontServices): Promise<Font[]> {

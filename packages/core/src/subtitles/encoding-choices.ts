@@ -7,7 +7,7 @@ import type { SubtitleDocument } from './subtitle-document'
 
 const MAX_SAMPLE_TEXT_LENGTH = 100
 
-export interface EncodingChoice {
+interface EncodingChoice {
   /** A WHATWG encoding label. */
   encoding: string
   /** The languages that use it, in the user's words. */

@@ -16,7 +16,7 @@ import type { HostServices } from '../host/host-services'
 import { describeFile } from './describe-file'
 import type { OutputOptions, SubtitleOptions } from './options'
 
-export type OutputTarget = Pick<JobRequest, 'name' | 'settings' | 'outputDirectory'>
+type OutputTarget = Pick<JobRequest, 'name' | 'settings' | 'outputDirectory'>
 
 /** Splits `--output` into the app's name, container and directory, and creates that directory. */
 export function prepareOutputTarget(options: OutputOptions): OutputTarget {

@@ -11,17 +11,23 @@ import type { QueueOptions } from './options'
 
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
 
-/** Treats a termination signal as the OS ending the background task, so that `retry` can resume. */
+/**
+ * Treats a termination signal as the OS ending the background task, so that `retry` can resume.
+ * Before a job starts, the signal ends the process through its `exit` listeners.
+ */
 function createSignalBackgroundExecution(): BackgroundExecution {
   let stopJob = () => {}
-  const handleSignal = () => stopJob()
+  let hasStarted = false
+  for (const signal of TERMINATION_SIGNALS) {
+    process.on(signal, () => (hasStarted ? stopJob() : process.exit(1)))
+  }
   return {
     async start() {
-      TERMINATION_SIGNALS.forEach((signal) => process.on(signal, handleSignal))
+      hasStarted = true
       return { canContinueInBackground: true }
     },
     update: () => {},
-    // The handlers stay: npm forwards a Ctrl-C that this process has already received.
+    // `hasStarted` stays set: npm forwards a Ctrl-C that this process has already received.
     stop: async () => {},
     addExpirationListener(listener) {
       stopJob = () => listener('stopped')
@@ -38,14 +44,17 @@ export async function runQueueSession(
   options: QueueOptions,
   selectJob: (services: HostServices, queue: JobQueue) => Promise<string>,
 ): Promise<void> {
+  const backgroundExecution = createSignalBackgroundExecution()
   const dataDirectory = path.resolve(
     options.dataDirectory ?? fs.mkdtempSync(path.join(os.tmpdir(), 'subweld-cli-')),
   )
-  if (options.dataDirectory) lockDataDirectory(dataDirectory)
-  const services = {
-    ...createHostServices(dataDirectory),
-    backgroundExecution: createSignalBackgroundExecution(),
-  }
+  let keepsDataDirectory = options.dataDirectory !== undefined
+  process.on('exit', () => {
+    if (!keepsDataDirectory) fs.rmSync(dataDirectory, { recursive: true, force: true })
+  })
+  lockDataDirectory(dataDirectory)
+
+  const services = { ...createHostServices(dataDirectory), backgroundExecution }
   const queue = createJobQueue(services, {
     getDraftInputs: () => [],
     getRetainedUris: () => [],
@@ -55,18 +64,12 @@ export async function runQueueSession(
     if (runProgress !== previousState.runProgress) printProgress(runProgress)
   })
 
-  let keepsDataDirectory = options.dataDirectory !== undefined
-  try {
-    await queue.initialize()
-    const jobId = await selectJob(services, queue)
-    await queue.waitUntilIdle()
-    const job = queue.store.getState().jobs.find(({ id }) => id === jobId)
-    if (!job) throw new Error(`Job ${jobId} is not in "${dataDirectory}".`)
-    keepsDataDirectory ||= job.isOutputRedirected
-    if (job.outputUri) console.error(`saved ${resolveHostPath(dataDirectory, job.outputUri)}`)
-    printJob(job, await queue.readLog(jobId))
-  } finally {
-    await queue.waitUntilIdle()
-    if (!keepsDataDirectory) fs.rmSync(dataDirectory, { recursive: true, force: true })
-  }
+  await queue.initialize()
+  const jobId = await selectJob(services, queue)
+  await queue.waitUntilIdle()
+  const job = queue.store.getState().jobs.find(({ id }) => id === jobId)
+  if (!job) throw new Error(`Job ${jobId} is not in "${dataDirectory}".`)
+  keepsDataDirectory ||= job.isOutputRedirected
+  if (job.outputUri) console.error(`saved ${resolveHostPath(dataDirectory, job.outputUri)}`)
+  printJob(job, await queue.readLog(jobId))
 }

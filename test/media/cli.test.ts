@@ -4,7 +4,7 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { text } from 'node:stream/consumers'
 import { pathToFileURL } from 'node:url'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { findColor, probeFile, readFrame, runFfmpeg } from '../support/media-analysis'
 import { getFixturePath } from '../support/media-fixtures'
 import { CAPTION_COLOR, CAPTION_SRT } from '../support/media-job-requests'
@@ -124,6 +124,18 @@ test('without --data-directory, the output is all that a job leaves', async () =
 
   expect(fs.readdirSync(temporaryDirectory)).toEqual([])
   expect(fs.readdirSync(getPath('out'))).toEqual(['result.mp4'])
+})
+
+test('Ctrl-C before the job starts leaves no temporary directory', async () => {
+  const { getPath, runCli, temporaryDirectory } = createWorkspace()
+  fs.writeFileSync(getPath('ffprobe'), '#!/bin/sh\nkill -INT $PPID\n', { mode: 0o755 })
+  vi.stubEnv('FFMPEG_PATH', getPath('ffmpeg'))
+  onTestFinished(() => void vi.unstubAllEnvs())
+
+  const { exitCode } = await runCli(...BURN_ARGUMENTS)
+
+  expect(exitCode).toBe(1)
+  expect(fs.readdirSync(temporaryDirectory)).toEqual([])
 })
 
 test('an output path that names the input does not overwrite it', async () => {

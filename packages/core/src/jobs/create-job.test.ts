@@ -90,6 +90,15 @@ test('refuses subtitles that have an error', async () => {
   await expect(app.enqueue(burn)).rejects.toThrow('Fix the errors in talk.srt')
 })
 
+test('a typed extension does not count towards the length of the name', async () => {
+  const app = await createTestPhone().launch()
+  const name = 'x'.repeat(120)
+
+  const job = await app.enqueue({ name: `${name}.mp4` })
+
+  expect(job.name).toBe(name)
+})
+
 test('writes the subtitle copy and the track before a burn is queued', async () => {
   const phone = createTestPhone()
   const app = await phone.launch()

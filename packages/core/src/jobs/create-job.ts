@@ -25,7 +25,7 @@ function validateRequest(request: JobRequest, isPremium: boolean): string | null
     return `A join takes ${MIN_CLIP_COUNT} to ${MAX_CLIP_COUNT} clips.`
   }
   if (!isPremium && usesPremiumOptions(request)) return 'These output settings need Premium.'
-  return validateOutputName(request.name)
+  return validateOutputName(normalizeOutputName(request.name, request.settings.container))
 }
 
 /** Validates `request`, writes the files that its job needs, and returns the job as a draft. */

@@ -4,7 +4,7 @@ import './preview/host-address'
 import './preview/preview.css'
 import { registerRootComponent } from 'expo'
 import { createStore } from 'zustand'
-import { ConnectedApp, type ConnectionState } from './preview/ConnectedApp'
+import { ConnectedApp, type HostConnectionStatus } from './preview/ConnectedApp'
 import { reportFontScale } from './preview/font-scale'
 import { connectToHost } from './preview/host-client'
 import { createPreviewServices } from './preview/services/preview-services'
@@ -17,7 +17,7 @@ if (window.self === window.top && window.innerWidth >= MIN_SHELL_WIDTH) {
   registerRootComponent(PhoneShell)
 } else {
   // Connects outside React, because Fast Refresh would run an effect again.
-  const connection = createStore<ConnectionState>(() => ({}))
+  const connection = createStore<HostConnectionStatus>(() => ({}))
   void connectToHost((disconnectionMessage) => connection.setState({ disconnectionMessage }))
     .then(createPreviewServices)
     .then((services) => connection.setState({ services }))

@@ -2,12 +2,12 @@ import type { Services } from '@subweld/core/services'
 import { useStore, type StoreApi } from 'zustand'
 import { Root } from '@/Root'
 
-export interface ConnectionState {
+export interface HostConnectionStatus {
   services?: Services
   disconnectionMessage?: string
 }
 
-export function ConnectedApp({ connection }: { connection: StoreApi<ConnectionState> }) {
+export function ConnectedApp({ connection }: { connection: StoreApi<HostConnectionStatus> }) {
   const { services, disconnectionMessage } = useStore(connection)
   if (disconnectionMessage) {
     return (

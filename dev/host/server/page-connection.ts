@@ -70,15 +70,15 @@ export function connectPage(socket: WebSocket, options: PageConnectionOptions): 
     },
   })
 
-  function disconnect() {
+  function closeConnection() {
     page.$close()
     runningEncoders.forEach((encoder) => encoder.cancel())
   }
-  socket.on('close', disconnect)
+  socket.on('close', closeConnection)
 
   return {
     replace() {
-      disconnect()
+      closeConnection()
       socket.close(REPLACED_CLOSE_CODE)
     },
   }

@@ -4,11 +4,11 @@ import { createRoot } from 'react-dom/client'
 
 /**
  * Shows a sheet above the app, in place of one that the OS draws on a phone. Resolves to the value
- * passed to `close`, or to null when the user dismisses it.
+ * passed to `closeSheet`, or to null when the user dismisses it.
  */
 export function showSystemSheet<Result>(
   title: string,
-  renderContent: (close: (result: Result) => void) => ReactNode,
+  renderContent: (closeSheet: (result: Result) => void) => ReactNode,
 ): Promise<Result | null> {
   const dialog = document.body.appendChild(document.createElement('dialog'))
   dialog.className = 'preview system-sheet'
@@ -16,25 +16,25 @@ export function showSystemSheet<Result>(
   const root = createRoot(dialog)
 
   return new Promise((resolve) => {
-    function close(result: Result | null) {
+    function closeSheet(result: Result | null) {
       dialog.remove()
       root.unmount()
       resolve(result)
     }
-    dialog.onclose = () => close(null)
+    dialog.onclose = () => closeSheet(null)
     // The content covers the dialog element, so only the backdrop is this target.
     dialog.onclick = (event) => {
-      if (event.target === dialog) close(null)
+      if (event.target === dialog) closeSheet(null)
     }
     root.render(
       <div className="sheet-content">
         <header>
           <h2>{title}</h2>
-          <button className="icon-button" aria-label="Dismiss" onClick={() => close(null)}>
+          <button className="icon-button" aria-label="Dismiss" onClick={() => closeSheet(null)}>
             <X size={20} />
           </button>
         </header>
-        {renderContent(close)}
+        {renderContent(closeSheet)}
       </div>,
     )
     dialog.showModal()

@@ -7,23 +7,23 @@ export function createBackgroundSession(
 ) {
   let isStarted = false
 
-  function update(status: BackgroundTaskStatus) {
+  function updateTask(status: BackgroundTaskStatus) {
     if (isStarted) backgroundExecution.update(status)
   }
 
   return {
-    update,
+    updateTask,
 
     /** Starts the task, or retitles the one that is running. */
-    async start(title: string): Promise<void> {
+    async startTask(title: string): Promise<void> {
       const status = { title, progress: 0 }
-      if (isStarted) return update(status)
+      if (isStarted) return updateTask(status)
       isStarted = true
       const { canContinueInBackground } = await backgroundExecution.start(status)
       onCapabilityChange(canContinueInBackground)
     },
 
-    async stop(): Promise<void> {
+    async stopTask(): Promise<void> {
       if (!isStarted) return
       isStarted = false
       // The OS may have ended the task already.

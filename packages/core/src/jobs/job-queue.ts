@@ -20,8 +20,7 @@ import { markCancelled, markQueued } from './job-transitions'
 import { loadRecentJobs } from './load-jobs'
 import type { PipelineOptions } from './run-job'
 
-export type JobQueueOptions = FileUsers &
-  Partial<PipelineOptions & Pick<JobContext, 'getImportedFonts'>>
+type JobQueueOptions = FileUsers & Partial<PipelineOptions & Pick<JobContext, 'getImportedFonts'>>
 
 export function createJobQueue(services: JobServices, options: JobQueueOptions): JobQueue {
   const jobStore = createJobStore()
@@ -62,7 +61,7 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
     await repository.addUnfinishedMarker(queuedJob)
     await repository.saveJob(queuedJob)
     jobStore.putJobs([queuedJob])
-    scheduler.start()
+    scheduler.startQueue()
     return queuedJob
   }
 
@@ -91,17 +90,17 @@ export function createJobQueue(services: JobServices, options: JobQueueOptions):
     })
   }
 
-  async function load(): Promise<void> {
+  async function loadJobs(): Promise<void> {
     const loadOlderJobs = await loadRecentJobs(context)
-    scheduler.start()
-    historyLoad = loadOlderJobs().then(scheduler.start)
+    scheduler.startQueue()
+    historyLoad = loadOlderJobs().then(scheduler.startQueue)
   }
 
   return {
     store: jobStore.store,
 
     initialize() {
-      initialization ??= load().catch((error: unknown) => {
+      initialization ??= loadJobs().catch((error: unknown) => {
         initialization = null
         throw error
       })

@@ -44,7 +44,7 @@ export function createJobScheduler(
         // The engine can still report after its run was aborted or has ended.
         if (abortController.signal.aborted) return
         jobStore.store.setState({ runProgress })
-        backgroundSession.update({ title: job.name, progress: runProgress.progress })
+        backgroundSession.updateTask({ title: job.name, progress: runProgress.progress })
       },
       onCheckpoint(figures) {
         const runningJob = jobStore.findJob(job.id)
@@ -96,7 +96,7 @@ export function createJobScheduler(
     if (queuedJob?.status !== 'queued') return
     const runningJob = markRunning(queuedJob, getCurrentDate())
     jobStore.putJobs([runningJob], { runProgress: run.progressTracker.getProgress() })
-    await backgroundSession.start(runningJob.name)
+    await backgroundSession.startTask(runningJob.name)
 
     const job = await executeRun(runningJob, run)
     // From here on, the run's late reports are ignored.
@@ -116,21 +116,21 @@ export function createJobScheduler(
       await withJobLock(job.id, () => processJob(run))
       activeRun = null
     }
-    await backgroundSession.stop()
+    await backgroundSession.stopTask()
   }
 
-  function start() {
+  function startQueue() {
     if (processing || jobStore.listQueuedJobs().length === 0) return
     processing = processQueue().finally(() => {
       processing = null
       // A job can be queued while the background task stops.
-      start()
+      startQueue()
     })
   }
 
   services.backgroundExecution.addExpirationListener((expiration) => {
     const job = activeRun && jobStore.findJob(activeRun.jobId)
-    if (expiration === 'stopped') void backgroundSession.stop()
+    if (expiration === 'stopped') void backgroundSession.stopTask()
     if (!activeRun || job?.status !== 'running') return
     if (expiration === 'stopped') return abortRun(activeRun, 'system')
     activeRun.progressTracker.expectSuspension()
@@ -139,7 +139,7 @@ export function createJobScheduler(
 
   return {
     /** Starts the next queued job, unless one is running. */
-    start,
+    startQueue,
     /** Makes the job's run, if it has one, end as cancelled. Take the job's lock to wait for that. */
     abortJob(jobId: string) {
       if (activeRun?.jobId === jobId) abortRun(activeRun, 'user')

@@ -77,7 +77,7 @@ export function createProgressTracker({
   }
 
   /** A new stage is published at once: no later report may come to carry it. */
-  function update(nextStage: RunProgress['stage']) {
+  function publishProgress(nextStage: RunProgress['stage']) {
     updateElapsedTime()
     if (nextStage === stage && elapsedMs - publishedElapsedMs < MIN_PUBLISH_INTERVAL_MS) return
     stage = nextStage
@@ -95,10 +95,10 @@ export function createProgressTracker({
     reportEncoding(nextReport: EncodeProgress) {
       const isCheckpoint = nextReport.retainedMs !== report.retainedMs
       report = nextReport
-      update('encoding')
+      publishProgress('encoding')
       if (isCheckpoint) onCheckpoint(getCheckpoint())
     },
-    reportSaving: () => update('saving'),
+    reportSaving: () => publishProgress('saving'),
     /** Keeps the coming suspension out of the elapsed time, and so out of the time left. */
     expectSuspension() {
       isSuspensionExpected = true

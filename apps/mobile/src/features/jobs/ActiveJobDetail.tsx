@@ -4,8 +4,8 @@ import Clock from 'lucide-react-native/icons/clock'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useState } from 'react'
 import { useStore } from 'zustand'
-import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
+import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { Notice } from '@/components/Notice'
 import { useStores } from '@/stores/stores-context'
 import { formatQueuePosition } from './job-labels'
@@ -26,10 +26,8 @@ export function ActiveJobDetail({ job }: { job: Job }) {
   const [isCancelling, setIsCancelling] = useState(false)
   /** Not null while the confirmation is open. */
   const [lostMinuteCount, setLostMinuteCount] = useState<number | null>(null)
-  const closeConfirmation = () => setLostMinuteCount(null)
 
   async function confirmCancel() {
-    closeConfirmation()
     setIsCancelling(true)
     await cancelJob()
     setIsCancelling(false)
@@ -68,14 +66,14 @@ export function ActiveJobDetail({ job }: { job: Job }) {
         />
       )}
       {lostMinuteCount !== null && (
-        <BottomSheet
+        <ConfirmationSheet
           title="Cancel this job?"
           message={`About ${formatCount(lostMinuteCount, 'minute')} of work will be lost. Your original files stay as they are.`}
-          onClose={closeConfirmation}
-        >
-          <Button variant="danger" label="Cancel job" onPress={() => void confirmCancel()} />
-          <Button variant="secondary" label="Keep going" onPress={closeConfirmation} />
-        </BottomSheet>
+          confirmLabel="Cancel job"
+          cancelLabel="Keep going"
+          onConfirm={() => void confirmCancel()}
+          onClose={() => setLostMinuteCount(null)}
+        />
       )}
     </JobDetailLayout>
   )

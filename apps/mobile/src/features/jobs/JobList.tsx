@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   content: { ...screenContent, flexGrow: 1 },
   header: { gap: spacing.gap },
   filters: { gap: spacing.xs, paddingBottom: 2 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   sectionHeader: { paddingBottom: spacing.gap },
 })

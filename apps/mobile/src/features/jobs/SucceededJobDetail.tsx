@@ -11,6 +11,7 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
 import { getSuccessTitle } from '@/stores/job-outputs'
+import { APP_DOCUMENTS_NAME } from '@/stores/settings-store'
 import { formatRunTime } from './job-labels'
 import { JobDetailLayout } from './JobDetailLayout'
 import { OutputActions } from './OutputActions'
@@ -21,7 +22,7 @@ import { getActualDirectory, useOutputCommands } from './use-output-commands'
 
 function OutputNotice({ job, hasOutputFile }: { job: Job; hasOutputFile: boolean }) {
   const { outputFileName: fileName } = job
-  const directoryName = getActualDirectory(job)?.name ?? 'App documents'
+  const directoryName = getActualDirectory(job)?.name ?? APP_DOCUMENTS_NAME
   if (job.outputUri === null) {
     const message = `${fileName} was deleted. Your original files weren’t changed.`
     return <Notice tone="secondary" icon={FileX} title="Output deleted" message={message} />
@@ -31,7 +32,7 @@ function OutputNotice({ job, hasOutputFile }: { job: Job; hasOutputFile: boolean
     return <Notice tone="warning" icon={FileX} title="Output moved or deleted" message={message} />
   }
   const locationText = job.isOutputRedirected
-    ? `The folder “${job.outputDirectory?.name}” couldn’t be reached, so ${fileName} was kept in App documents.`
+    ? `The folder “${job.outputDirectory?.name}” couldn’t be reached, so ${fileName} was kept in ${APP_DOCUMENTS_NAME}.`
     : `Saved as ${fileName} in ${directoryName}.`
   const warning = getNoSubtitlesWarning(job)
   if (warning) {
@@ -39,7 +40,13 @@ function OutputNotice({ job, hasOutputFile }: { job: Job; hasOutputFile: boolean
     return <Notice tone="warning" title="Saved without subtitles" message={message} />
   }
   if (job.isOutputRedirected) {
-    return <Notice tone="warning" title="Saved in App documents instead" message={locationText} />
+    return (
+      <Notice
+        tone="warning"
+        title={`Saved in ${APP_DOCUMENTS_NAME} instead`}
+        message={locationText}
+      />
+    )
   }
   return <Notice tone="success" title={getSuccessTitle(job)} message={locationText} />
 }

@@ -13,7 +13,7 @@ const FILTER_PREDICATES: Record<JobFilter, (job: Job) => boolean> = {
   failed: (job) => job.status === 'failed',
 }
 
-export interface DaySection {
+interface DaySection {
   key: string
   day: Date
   data: Job[]

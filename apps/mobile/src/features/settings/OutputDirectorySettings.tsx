@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice'
 import { OptionRow } from '@/components/OptionRow'
 import { RowGroup } from '@/components/RowGroup'
 import { useExternalValue } from '@/hooks/use-external-value'
+import { APP_DOCUMENTS_NAME } from '@/stores/settings-store'
 import { useServices, useStores } from '@/stores/stores-context'
 
 export function OutputDirectorySettings() {
@@ -42,7 +43,7 @@ export function OutputDirectorySettings() {
         <ListRow
           icon={FolderOpen}
           label="Output folder"
-          value={directory?.name ?? 'App documents'}
+          description={directory?.name ?? APP_DOCUMENTS_NAME}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
@@ -50,7 +51,7 @@ export function OutputDirectorySettings() {
         <Notice
           tone="warning"
           title="That folder can’t be reached"
-          message="New videos go to App documents until you choose a folder again."
+          message={`New videos go to ${APP_DOCUMENTS_NAME} until you choose a folder again.`}
         />
       )}
       {isSheetOpen && (
@@ -61,7 +62,7 @@ export function OutputDirectorySettings() {
         >
           <RowGroup>
             <OptionRow
-              label="App documents"
+              label={APP_DOCUMENTS_NAME}
               description={
                 fileExporter.canBrowseAppDocuments
                   ? 'In the Files app, under Subweld'

@@ -5,9 +5,11 @@ import { FREE_PRESET } from '@subweld/core/encoding'
 import { DOCUMENTS_DIRECTORY_URI } from '@subweld/core/files'
 import { jobSchema, serializeJobEntry, type Job, type SubtitleFile } from '@subweld/core/jobs'
 import { importVideo, type MediaInput } from '@subweld/core/media'
-import { DEFAULT_SUBTITLE_STYLE, prepareSubtitleTrack } from '@subweld/core/subtitle-rendering'
-import { loadSubtitle, serializeSubtitle } from '@subweld/core/subtitles'
-import { getJobUris, getTrackDirectoryUri } from '../../packages/core/src/jobs/job-files'
+import { DEFAULT_SUBTITLE_STYLE } from '@subweld/core/subtitle-rendering'
+import { loadSubtitle } from '@subweld/core/subtitles'
+import { getJobUris } from '../../packages/core/src/jobs/job-files'
+import { writeJobSubtitle } from '../../packages/core/src/jobs/job-subtitle'
+import { INITIAL_RUN_FIELDS } from '../../packages/core/src/jobs/job-transitions'
 import type { HostServices } from '../host/host-services'
 
 /** A stored job. By default, a succeeded burn of dolomites.mp4 whose output plays. */
@@ -42,36 +44,10 @@ export function createJobSeeder(services: HostServices, samplesDirectory: string
     return inputs
   }
 
-  async function createSubtitle(jobId: string, video: MediaInput): Promise<SubtitleFile> {
-    const id = services.createId()
+  async function createSubtitle(job: Job): Promise<SubtitleFile> {
     const document = await loadSubtitle(services, pickSample('english.srt'), {})
-    const uri = `${getJobUris(jobId).directoryUri}/subtitle-${id}.srt`
-    await fileStore.write(uri, serializeSubtitle(document))
-    const track = await prepareSubtitleTrack(services, {
-      document,
-      style: DEFAULT_SUBTITLE_STYLE,
-      offsetMs: 0,
-      importedFonts: [],
-      video,
-      frameSize: video,
-      directoryUri: getTrackDirectoryUri(jobId, id),
-    })
-    const { name, format, encoding } = document
-    const cueCount = document.cues.length
-    return {
-      id,
-      uri,
-      name,
-      format,
-      encoding,
-      cueCount,
-      valid: true,
-      problems: [],
-      offsetMs: 0,
-      hasVisibleCue: true,
-      posterTimeMs: 2500,
-      track,
-    }
+    const request = { document, style: job.style, offsetMs: 0, importedFonts: [] }
+    return writeJobSubtitle(services, job, request)
   }
 
   async function createOutput(name: string, video: MediaInput) {
@@ -94,27 +70,18 @@ export function createJobSeeder(services: HostServices, samplesDirectory: string
     const isFinished = status !== 'queued' && status !== 'running'
 
     const job = jobSchema.parse({
+      ...INITIAL_RUN_FIELDS,
       id,
       type: isBurn ? 'burn' : 'merge',
       status,
       name,
       inputs,
-      subtitle: isBurn ? { ...(await createSubtitle(id, video)), ...subtitleChanges } : null,
+      subtitle: null,
       style: isBurn ? DEFAULT_SUBTITLE_STYLE : null,
       settings: FREE_PRESET,
       frameSize: null,
       forcesReencode: false,
       outputDirectory: null,
-      isOutputRedirected: false,
-      outputUri: null,
-      outputFileName: null,
-      outputBytes: null,
-      posterUri: null,
-      progress: 0,
-      speed: null,
-      errorKind: null,
-      errorMessage: null,
-      missingInputId: null,
       createdAt,
       queuedAt: createdAt,
       startedAt: status === 'queued' ? null : createdAt,
@@ -122,6 +89,8 @@ export function createJobSeeder(services: HostServices, samplesDirectory: string
       ...(status === 'succeeded' ? await createOutput(name, video) : {}),
       ...seed,
     })
+    if (isBurn && !job.subtitle)
+      job.subtitle = { ...(await createSubtitle(job)), ...subtitleChanges }
     if (logLines) await fileStore.write(getJobUris(id).logUri, logLines.join('\n'))
     await services.storage.setItem(...serializeJobEntry(job))
     return job

@@ -185,3 +185,8 @@ body {
   color: var(--secondary);
   cursor: default;
 }
+
+/* The tab labels set `allowFontScaling` to false, which react-native-web ignores. */
+[role='tablist'] {
+  text-size-adjust: 100%;
+}

@@ -36,7 +36,7 @@ async function createWorkspace({ attachedFont } = {}) {
   const video = await probeVideo(services, createPickedFile(videoPath))
   const mediaQueue = await launchMediaQueue(dataDirectory)
 
-  async function burn(subtitleText, options = {}) {
+  async function burnSubtitles(subtitleText, options = {}) {
     const subtitle = await workspace.getTrackOptions(subtitleText, options)
     return mediaQueue.runJob(createJobRequest({ type: 'burn', inputs: [video], subtitle }))
   }
@@ -45,7 +45,7 @@ async function createWorkspace({ attachedFont } = {}) {
     return findColor(await readFrame(mediaQueue.getPath(job.outputUri), 1), WHITE)
   }
 
-  return { ...workspace, mediaQueue, video, burn, findCaption }
+  return { ...workspace, mediaQueue, video, burnSubtitles, findCaption }
 }
 
 function expectSolidBox({ count, width, height }, expectedWidth) {
@@ -54,9 +54,9 @@ function expectSolidBox({ count, width, height }, expectedWidth) {
 }
 
 test('burns an ASS file in the font that is attached to the MKV', async () => {
-  const { burn, findCaption } = await createWorkspace({ attachedFont: createBlockFont() })
+  const { burnSubtitles, findCaption } = await createWorkspace({ attachedFont: createBlockFont() })
 
-  const job = await burn(createStyledAss('ABC', { fontName: 'Block' }))
+  const job = await burnSubtitles(createStyledAss('ABC', { fontName: 'Block' }))
 
   expectSolidBox(await findCaption(job), 3 * 25)
 })
@@ -74,9 +74,9 @@ test('does not report a font that is attached to the MKV as missing', async () =
 
 test('burns in the default font when the attached font is damaged', async () => {
   const attachedFont = createBlockFont().subarray(0, 100)
-  const { burn, findCaption } = await createWorkspace({ attachedFont })
+  const { burnSubtitles, findCaption } = await createWorkspace({ attachedFont })
 
-  const job = await burn(createStyledAss('HELLO WORLD', { fontName: 'Block' }))
+  const job = await burnSubtitles(createStyledAss('HELLO WORLD', { fontName: 'Block' }))
 
   expect((await findCaption(job)).count).toBeGreaterThan(100)
 })
@@ -87,10 +87,14 @@ test.each([
 ])(
   'a waiting job still uses %s after that font is deleted',
   async (_description, subtitleText, fontFamily) => {
-    const { services, mediaQueue, burn, findCaption, importFontBytes } = await createWorkspace()
+    const { services, mediaQueue, burnSubtitles, findCaption, importFontBytes } =
+      await createWorkspace()
     const font = await importFontBytes(createBlockFont({ characters: `ABC${TAMIL_TEXT}` }))
     mediaQueue.engine.addScript({ steps: [], status: 'interrupted' })
-    const { id } = await burn(subtitleText, { importedFonts: [font], style: { fontFamily } })
+    const { id } = await burnSubtitles(subtitleText, {
+      importedFonts: [font],
+      style: { fontFamily },
+    })
     await deleteImportedFont(services, font)
 
     const job = await mediaQueue.retryJob(id)
@@ -100,28 +104,28 @@ test.each([
 )
 
 test('a job with a cue that no font can draw fails at that line', async () => {
-  const { burn } = await createWorkspace()
+  const { burnSubtitles } = await createWorkspace()
 
-  const job = await burn(createSrtCues(`OK\n${TAMIL_TEXT}`))
+  const job = await burnSubtitles(createSrtCues(`OK\n${TAMIL_TEXT}`))
 
   expect(job).toMatchObject({ status: 'failed', errorKind: 'subtitle', outputUri: null })
   expect(job.subtitle.problems).toMatchObject([{ code: 'missing_glyph', lineNumber: 4 }])
 })
 
 test('a job with one emoji that no font can draw succeeds', async () => {
-  const { burn } = await createWorkspace()
+  const { burnSubtitles } = await createWorkspace()
 
-  expect(await burn(createSrtCues('Hello 😀'))).toMatchObject({ status: 'succeeded' })
+  expect(await burnSubtitles(createSrtCues('Hello 😀'))).toMatchObject({ status: 'succeeded' })
 })
 
 test('a job fails when the engine has no font at all', async () => {
-  const { dataDirectory, burn } = await createWorkspace()
+  const { dataDirectory, burnSubtitles } = await createWorkspace()
   const configurationPath = path.join(dataDirectory, 'empty.conf')
   fs.writeFileSync(configurationPath, '<fontconfig></fontconfig>')
   vi.mocked(prepareFontconfig).mockReturnValue(configurationPath)
   onTestFinished(() => vi.mocked(prepareFontconfig).mockRestore())
 
-  const job = await burn(createSrtCues('Hello'))
+  const job = await burnSubtitles(createSrtCues('Hello'))
 
   expect(job).toMatchObject({ status: 'failed', errorKind: 'subtitle', outputUri: null })
   expect(job.subtitle.problems).toMatchObject([{ code: 'missing_font', lineNumber: 3 }])

@@ -27,7 +27,7 @@ function createPhonePipeline() {
   const openDescriptors = new Set()
   const sessionArguments = []
 
-  async function execute(program, args) {
+  async function executeProgram(program, args) {
     const stdio = Array(Math.max(2, ...openDescriptors) + 1).fill('ignore')
     stdio[1] = stdio[2] = 'pipe'
     for (const descriptor of openDescriptors) stdio[descriptor] = descriptor
@@ -43,9 +43,9 @@ function createPhonePipeline() {
 
   const createEncoder = createEncoderFactory({
     mediaEncoder: {
-      probe: (args) => execute(FFPROBE_PATH, args),
+      probe: (args) => executeProgram(FFPROBE_PATH, args),
       createSession: async (args) => sessionArguments.push(args),
-      runSession: (sessionId) => execute(FFMPEG_PATH, sessionArguments[sessionId - 1]),
+      runSession: (sessionId) => executeProgram(FFMPEG_PATH, sessionArguments[sessionId - 1]),
       cancelSession() {},
       clearSessions() {},
       addListener: () => ({ remove() {} }),

@@ -27,7 +27,7 @@ function startPreview({ dataDirectory, services }, source) {
   const [cue] = source.document.cues
 
   /** Requests each style in turn, and resolves to the result of the last one. */
-  async function draw(...styles) {
+  async function drawPreviews(...styles) {
     for (const style of styles) preview.update({ cue, frameTimeMs: 500, style, importedFonts: [] })
     await vi.waitFor(
       () => expect(onResult.mock.lastCall[0].request.style).toBe(styles.at(-1)),
@@ -37,7 +37,7 @@ function startPreview({ dataDirectory, services }, source) {
   }
 
   const readImage = ({ imageUri }) => readFrame(resolveHostPath(dataDirectory, imageUri))
-  return { preview, onResult, draw, readImage }
+  return { preview, onResult, drawPreviews, readImage }
 }
 
 async function drawPreviewAndOutput(fixtureName, subtitleText, previewStyle = STYLE) {
@@ -45,10 +45,13 @@ async function drawPreviewAndOutput(fixtureName, subtitleText, previewStyle = ST
   const video = await probeFixture(workspace.services, fixtureName)
   const subtitle = await workspace.getTrackOptions(subtitleText, { style: STYLE })
   const { runJob, getPath } = await launchMediaQueue(workspace.dataDirectory)
-  const { draw, readImage } = startPreview(workspace, { document: subtitle.document, video })
+  const { drawPreviews, readImage } = startPreview(workspace, {
+    document: subtitle.document,
+    video,
+  })
 
   const [result, job] = await Promise.all([
-    draw(previewStyle),
+    drawPreviews(previewStyle),
     runJob(createJobRequest({ type: 'burn', inputs: [video], subtitle })),
   ])
   return compareCaptions(
@@ -82,10 +85,10 @@ test('a preview in another font does not match the output', async () => {
 
 test('draws only the last of several quick changes', async () => {
   const source = { document: SAMPLE_SUBTITLES, video: null }
-  const { draw, onResult, readImage } = startPreview(createTrackWorkspace(), source)
+  const { drawPreviews, onResult, readImage } = startPreview(createTrackWorkspace(), source)
   const colors = ['#FF0000', '#00FF00', '#FFFF00']
 
-  const result = await draw(...colors.map((primaryColor) => ({ ...STYLE, primaryColor })))
+  const result = await drawPreviews(...colors.map((primaryColor) => ({ ...STYLE, primaryColor })))
 
   expect(onResult).toHaveBeenCalledTimes(1)
   expect(findColor(await readImage(result), YELLOW).count).toBeGreaterThan(1000)
@@ -95,10 +98,10 @@ test('reads the frame from the video once for any number of style changes', asyn
   const workspace = createTrackWorkspace()
   const video = await probeFixture(workspace.services, 'baseline.mp4')
   const extractFrame = vi.spyOn(workspace.services.frameExtractor, 'extractFrame')
-  const { draw } = startPreview(workspace, { document: SAMPLE_SUBTITLES, video })
+  const { drawPreviews } = startPreview(workspace, { document: SAMPLE_SUBTITLES, video })
 
-  await draw(STYLE)
-  await draw({ ...STYLE, sizePt: 20 })
+  await drawPreviews(STYLE)
+  await drawPreviews({ ...STYLE, sizePt: 20 })
 
   expect(extractFrame).toHaveBeenCalledTimes(1)
 })
@@ -110,15 +113,20 @@ test('reports a failure when the video is gone', async () => {
     uri: 'app://private/gone.mp4',
   }
 
-  const result = await startPreview(workspace, { document: SAMPLE_SUBTITLES, video }).draw(STYLE)
+  const result = await startPreview(workspace, { document: SAMPLE_SUBTITLES, video }).drawPreviews(
+    STYLE,
+  )
 
   expect(result.status).toBe('failed')
 })
 
 test('leaves no file behind when it is disposed in the middle of a drawing', async () => {
   const workspace = createTrackWorkspace()
-  const { preview, draw } = startPreview(workspace, { document: SAMPLE_SUBTITLES, video: null })
-  await draw(STYLE)
+  const { preview, drawPreviews } = startPreview(workspace, {
+    document: SAMPLE_SUBTITLES,
+    video: null,
+  })
+  await drawPreviews(STYLE)
   preview.update({ cue: SAMPLE_CUE, frameTimeMs: 1, style: STYLE, importedFonts: [] })
   await Promise.resolve()
 

@@ -14,7 +14,10 @@ const LONG_CHINESE_LINE =
   '这是一段非常长的中文字幕，它没有任何空格，所以如果不处理就会跑到画面外面去，我们必须让它自动换行才行。'
 
 /** Draws the subtitles at 1 s on a grey frame, with `fontBytes` imported. */
-async function render(subtitleText, { width = 1280, height = 720, fontBytes, ...options } = {}) {
+async function renderSubtitles(
+  subtitleText,
+  { width = 1280, height = 720, fontBytes, ...options } = {},
+) {
   const { dataDirectory, services, prepareTrack, importFontBytes } = createTrackWorkspace()
   const importedFonts = fontBytes ? [await importFontBytes(fontBytes)] : []
   const video = createMediaInput({ width, height })
@@ -35,7 +38,7 @@ async function render(subtitleText, { width = 1280, height = 720, fontBytes, ...
 
 function renderBlocks(text, options = {}) {
   const style = { fontFamily: 'Block', ...options.style }
-  return render(createSrtCues(text), { ...options, style, fontBytes: createBlockFont() })
+  return renderSubtitles(createSrtCues(text), { ...options, style, fontBytes: createBlockFont() })
 }
 
 function expectNear(actual, expected, tolerance = 2) {
@@ -54,7 +57,7 @@ test.each([
   ['Thai', 'สวัสดีชาวโลก', 'NotoSansThai-Regular'],
   ['Devanagari', 'नमस्ते दुनिया', 'NotoSansDevanagari-Regular'],
 ])('draws %s at full size from a bundled font', async (_script, text, postScriptName) => {
-  const { box, failure, log } = await render(createSrtCues(text))
+  const { box, failure, log } = await renderSubtitles(createSrtCues(text))
 
   expect(log).toContain(postScriptName)
   expect(failure).toBeNull()
@@ -67,7 +70,7 @@ test.each([
   ['<b>Bold</b>', 'Inter-Bold'],
   ['<b><i>Both</i></b>', 'Inter-BoldItalic'],
 ])('draws %s in the face made for it', async (text, postScriptName) => {
-  expect((await render(createSrtCues(text))).log).toContain(postScriptName)
+  expect((await renderSubtitles(createSrtCues(text))).log).toContain(postScriptName)
 })
 
 test.each([
@@ -115,7 +118,7 @@ test.each([
   ['Thai', 'นี่คือประโยคภาษาไทยที่ยาวมากและไม่มีช่องว่างเลย'.repeat(2), 720, 1280],
   ['an unbroken word', 'abcdefghij'.repeat(8), 720, 1280],
 ])('wraps a long line of %s inside the margins', async (_description, text, width, height) => {
-  const { box } = await render(createSrtCues(text), { width, height })
+  const { box } = await renderSubtitles(createSrtCues(text), { width, height })
 
   expect(box.left).toBeGreaterThanOrEqual(40)
   expect(box.left + box.width).toBeLessThanOrEqual(width - 40)
@@ -123,7 +126,7 @@ test.each([
 })
 
 test('wraps a long Chinese line of an ASS file', async () => {
-  const { box } = await render(createStyledAss(LONG_CHINESE_LINE))
+  const { box } = await renderSubtitles(createStyledAss(LONG_CHINESE_LINE))
 
   expect(box.left).toBeGreaterThanOrEqual(20)
   expect(box.height).toBeGreaterThan(70)
@@ -132,7 +135,7 @@ test('wraps a long Chinese line of an ASS file', async () => {
 test.each(['שלום לעולם', 'مرحبا بالعالم'])(
   'puts the final punctuation of %s on the left',
   async (text) => {
-    const { frame, box } = await render(createSrtCues(`${text}<font color="red">!</font>`))
+    const { frame, box } = await renderSubtitles(createSrtCues(`${text}<font color="red">!</font>`))
 
     const punctuation = findColor(frame, [255, 0, 0])
     expect(punctuation.count).toBeGreaterThan(0)
@@ -144,7 +147,10 @@ test('draws braces, backslashes and angle brackets as one line of literal text',
   const text = '{\\b1}C:\\N\\h<Bob>\\'
   const fontBytes = createBlockFont({ characters: [...new Set(text)].join('') })
 
-  const { box } = await render(createSrtCues(text), { fontBytes, style: { fontFamily: 'Block' } })
+  const { box } = await renderSubtitles(createSrtCues(text), {
+    fontBytes,
+    style: { fontFamily: 'Block' },
+  })
 
   expectNear(box.width, text.length * 36)
   expectNear(box.height, 36)
@@ -153,20 +159,20 @@ test('draws braces, backslashes and angle brackets as one line of literal text',
 test('draws an ASS file in its embedded font', async () => {
   const fontLines = encodeEmbeddedFont(createBlockFont())
 
-  const { box } = await render(createStyledAss('ABC', { fontName: 'Block', fontLines }))
+  const { box } = await renderSubtitles(createStyledAss('ABC', { fontName: 'Block', fontLines }))
 
   expectNear(box.count, 3 * 50 * 50, 400)
 })
 
 test('draws an ASS file whose font is missing in the substitute font', async () => {
-  const { failure, log } = await render(createStyledAss('Hello', { fontName: 'Ghost' }))
+  const { failure, log } = await renderSubtitles(createStyledAss('Hello', { fontName: 'Ghost' }))
 
   expect(log).toMatch(/\(Ghost, 400, 0\) -> .*Arimo-Regular/)
   expect(failure).toBeNull()
 })
 
 test('draws Arial at the width that it has in players', async () => {
-  const { box } = await render(createStyledAss('H'.repeat(20), { fontName: 'Arial' }))
+  const { box } = await renderSubtitles(createStyledAss('H'.repeat(20), { fontName: 'Arial' }))
 
   // In Arial, H advances by 0.722 em, has side bearings of 0.08 em, and Fontsize is 1.117 em.
   expectNear(box.width, ((20 * 0.722 - 2 * 0.08) * 50) / 1.117, 4)
@@ -182,7 +188,10 @@ test('leaves out an emoji without failing', async () => {
 test('keeps the animation timing of a cue that a shift starts before zero', async () => {
   const subtitleText = createStyledAss('{\\an7\\move(0,100,1000,100)}A', { fontName: 'Block' })
 
-  const { frame } = await render(subtitleText, { fontBytes: createBlockFont(), offsetMs: -500 })
+  const { frame } = await renderSubtitles(subtitleText, {
+    fontBytes: createBlockFont(),
+    offsetMs: -500,
+  })
 
   // The frame at 1 s is three quarters of the way through the 2 s move.
   expect(getPixel(frame, 755, 125)).toEqual(WHITE)

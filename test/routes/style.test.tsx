@@ -82,7 +82,7 @@ test('a slider changes the style', async () => {
   expect(getStyle()).toMatchObject({ outlineWidth: 5 })
 })
 
-test('a swatch sets the colour and its hex field', async () => {
+test('a swatch sets the color and its hex field', async () => {
   await renderStyleScreen()
 
   fireEvent.press(screen.getByRole('radio', { name: 'Outline colour: Yellow' }))

@@ -1,13 +1,15 @@
 /** Runs an entry point, and reports its failure as a message instead of a stack trace. */
 export function runCommand(command: () => Promise<void>): void {
   command().catch((error: unknown) => {
-    console.error(describeError(error))
+    console.error(formatErrorMessage(error))
     process.exit(1)
   })
 }
 
 /** A refused connection to a host with several addresses is an AggregateError with no message. */
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ')
-  return error instanceof Error ? error.message : String(error)
+function formatErrorMessage(error: unknown): string {
+  if (!(error instanceof Error)) return String(error)
+  return error instanceof AggregateError
+    ? error.errors.map(formatErrorMessage).join('; ')
+    : error.message
 }

@@ -12,7 +12,7 @@ interface VideoSourceSheetProps {
 
 /** Asks where to pick videos from. It calls `onClose` before `onSelect`. */
 export function VideoSourceSheet({ title, onSelect, onClose }: VideoSourceSheetProps) {
-  function selectSource(source: VideoSource) {
+  function selectVideoSource(source: VideoSource) {
     onClose()
     onSelect(source)
   }
@@ -22,13 +22,13 @@ export function VideoSourceSheet({ title, onSelect, onClose }: VideoSourceSheetP
         variant="secondary"
         icon={Images}
         label="Photo library"
-        onPress={() => selectSource('library')}
+        onPress={() => selectVideoSource('library')}
       />
       <Button
         variant="secondary"
         icon={FolderOpen}
         label="Files"
-        onPress={() => selectSource('files')}
+        onPress={() => selectVideoSource('files')}
       />
       <Button variant="plain" label="Cancel" onPress={onClose} />
     </BottomSheet>

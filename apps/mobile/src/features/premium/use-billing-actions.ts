@@ -18,7 +18,7 @@ export function useBillingActions() {
   const [noticeCode, setNoticeCode] = useState<BillingNoticeCode | null>(null)
 
   /** `lockedNoticeCode` is shown when `request` resolves without unlocking premium. */
-  async function runAction(
+  async function runBillingAction(
     action: BillingAction,
     request: () => Promise<void>,
     lockedNoticeCode: BillingNoticeCode,
@@ -36,11 +36,11 @@ export function useBillingActions() {
     runningAction,
     noticeCode,
     clearNotice: () => setNoticeCode(null),
-    buy: () => runAction('buy', store.getState().buy, 'store_failed'),
+    buy: () => runBillingAction('buy', store.getState().buy, 'store_failed'),
     restoreFromStore: () =>
-      runAction('restore_from_store', store.getState().restoreFromStore, 'not_owned'),
+      runBillingAction('restore_from_store', store.getState().restoreFromStore, 'not_owned'),
     restoreByOrderNo: (orderNo: string) =>
-      runAction(
+      runBillingAction(
         'restore_by_order_no',
         () => store.getState().restoreByOrderNo(orderNo),
         'order_refused',

@@ -12,6 +12,15 @@ function createFaultyPipeline(fileName: string, change: (args: string[]) => stri
   return createPipeline({ wrapEncoder })
 }
 
+/** Copies a fixture and fills its middle 40% with zeros, as an unfinished download leaves it. */
+function copyWithDamage(name: string, copyName?: string) {
+  const videoPath = copyFixture(name, copyName)
+  const bytes = fs.readFileSync(videoPath)
+  bytes.fill(0, Math.round(0.3 * bytes.length), Math.round(0.7 * bytes.length))
+  fs.writeFileSync(videoPath, bytes)
+  return videoPath
+}
+
 test.each([
   ['copied', 'baseline', 'output.mp4'],
   ['re-encoded', 'chroma_444', 'segment-0.mp4'],
@@ -46,19 +55,21 @@ test('an input that is truncated after it was picked is a media error', async ()
 test.each(['long_29_97fps', 'long_hevc_open_gop.mkv'])(
   'a copy of %s whose middle was never written is a media error, not a frozen picture',
   async (name) => {
-    const videoPath = copyFixture(name)
-    const bytes = fs.readFileSync(videoPath)
-    fs.writeFileSync(
-      videoPath,
-      bytes.fill(0, Math.round(0.3 * bytes.length), Math.round(0.7 * bytes.length)),
-    )
-
-    await expect(createPipeline().burn(videoPath)).rejects.toMatchObject({
+    await expect(createPipeline().burn(copyWithDamage(name))).rejects.toMatchObject({
       kind: 'media',
       message: expect.stringContaining('is damaged'),
     })
   },
 )
+
+test('a copied merge names the H.264 clip whose middle was never written', async () => {
+  const damagedPath = copyWithDamage('long_29_97fps', 'second.mp4')
+
+  await expect(createPipeline().merge(['long_29_97fps', damagedPath])).rejects.toMatchObject({
+    kind: 'media',
+    message: expect.stringContaining('“second.mp4” is damaged'),
+  })
+})
 
 test('an MPEG-TS file whose clock restarts is a media error, not half a video', async () => {
   const videoPath = copyFixture('start_time_nonzero.ts')

@@ -43,6 +43,22 @@ export async function assertInputsUnchanged(
   }
 }
 
+/** Reads every video packet of `input` without decoding it. */
+export async function scanVideoPackets(
+  context: CommandContext,
+  input: MediaInput,
+): Promise<{ durationMs: number; logLines: readonly string[] }> {
+  const args = [
+    ...[...INPUT_WHITELIST_ARGUMENTS, '-i', await context.encoder.resolvePath(input.uri)],
+    ...['-map', `0:${input.video.streamIndex}`, '-c', 'copy'],
+  ]
+  let durationMs = 0
+  const { logLines } = await runCommand(context, args, null, ({ processedMs }) => {
+    durationMs = processedMs
+  })
+  return { durationMs, logLines }
+}
+
 /**
  * Throws a media error if an MPEG stream is longer than its two ends imply. That happens when its
  * clock restarts part-way, and the encode would then leave footage out.
@@ -53,13 +69,8 @@ export async function assertContinuousTimestamps(
 ): Promise<void> {
   if (isSeekable(input)) return
   // Without -copyts, FFmpeg closes each jump, so its progress reaches the true length.
-  const args = [
-    ...[...INPUT_WHITELIST_ARGUMENTS, '-i', await context.encoder.resolvePath(input.uri)],
-    ...['-map', `0:${input.video.streamIndex}`, '-c', 'copy'],
-  ]
-  let trueDurationMs = 0
-  await runCommand(context, args, null, ({ processedMs }) => (trueDurationMs = processedMs))
-  if (trueDurationMs > input.video.durationMs + MAX_UNPLANNED_MS) {
+  const { durationMs } = await scanVideoPackets(context, input)
+  if (durationMs > input.video.durationMs + MAX_UNPLANNED_MS) {
     throw new JobError(
       'media',
       `“${input.name}” holds several recordings whose times overlap. Convert it to MP4 first.`,

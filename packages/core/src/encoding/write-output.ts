@@ -1,3 +1,4 @@
+import { assertInputsCopied } from './damage-detection'
 import type { EncodeRun } from './encode-run'
 import { EngineError, runCommand } from './engine-command'
 import { assertInputsUnchanged } from './input-checks'
@@ -55,6 +56,7 @@ export async function writeOutput(run: EncodeRun): Promise<void> {
     )
     const inputs = plan.clips.map((clip) => clip.input)
     await assertInputsUnchanged(services.fileStore, inputs)
+    await assertInputsCopied(run, inputs, logLines)
     const fault = status === 'succeeded' ? await findOutputFault(encoder, partialUri, plan) : status
     if (fault) throw new EngineError(`Mux: ${fault}.`, logLines)
   })

@@ -129,6 +129,31 @@ test('a large output gets its index first, without a second pass', async () => {
   await expectTimeline(outputPath, TWO_CLIP_TIMELINE)
 })
 
+test('copies a fragmented MP4 whose header counts only its first frames', async () => {
+  const clipPath = copyFixture('baseline')
+  await runFfmpeg([
+    ...['-i', getFixturePath('baseline.mp4'), '-c', 'copy', '-frag_duration', '500000', clipPath],
+  ])
+
+  const { outputPath, output } = await createPipeline().merge([clipPath, clipPath])
+
+  expect(output.videoMode).toBe('copy')
+  await expectTimeline(outputPath, TWO_CLIP_TIMELINE)
+})
+
+test('copies a screen recording with B-frames that pauses at its start and near its end', async () => {
+  const clipPath = copyFixture('baseline')
+  await runFfmpeg([
+    ...['-i', getFixturePath('baseline.mp4'), '-vf', "select='eq(n,0)+between(n,29,33)+gte(n,55)'"],
+    ...['-fps_mode', 'passthrough', '-c:a', 'copy', clipPath],
+  ])
+
+  const { outputPath, output } = await createPipeline().merge([clipPath, clipPath])
+
+  expect(output.videoMode).toBe('copy')
+  await expectTimeline(outputPath, TWO_CLIP_TIMELINE)
+})
+
 test('tags copied HEVC as hvc1', async () => {
   const { outputPath, output } = await createPipeline().merge(['hevc_hev1', 'hevc_hev1'])
 

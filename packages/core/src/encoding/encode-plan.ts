@@ -98,6 +98,14 @@ export function createEncodePlan(
   return { output, settings: request.settings, clips, segments }
 }
 
+/** A copied picture cannot be extended to where the last clip's sound ends. */
+export function getPlannedVideoEndSeconds({ clips, output }: EncodePlan): number {
+  const lastClip = clips.at(-1)
+  if (!lastClip) return 0
+  const { input, startSeconds, endSeconds } = lastClip
+  return output.videoMode === 'copy' ? startSeconds + input.video.durationMs / 1000 : endSeconds
+}
+
 /** Returns null when a copied clip does not store its frame count. */
 export function getPlannedFrameCount({ clips, segments }: EncodePlan): number | null {
   const parts = segments.length > 0 ? segments : clips.map(({ input }) => input.video)

@@ -2,7 +2,7 @@ import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
 import { getSelectedAudioTrack, SAMPLES_PER_AAC_PACKET } from '../media/media-input'
 import { ENCODED_SAMPLE_RATE } from './audio-arguments'
 import { buildAacJoinFilter } from './audio-copy'
-import { getPlannedFrameCount, type EncodePlan } from './encode-plan'
+import { getPlannedFrameCount, getPlannedVideoEndSeconds, type EncodePlan } from './encode-plan'
 
 /** Upper bounds on what the sample tables and the rest of an MP4 index take. */
 const INDEX_BYTES_PER_FRAME = 56
@@ -50,6 +50,17 @@ function buildAudioMapArguments({ clips, output, segments }: EncodePlan): string
 }
 
 /**
+ * In variable-rate video with B-frames, the length of a pause is stored on a later frame. The muxer
+ * would end the track where that frame seems to end, so no packet may outlast the planned end.
+ */
+function buildVideoEndArguments(plan: EncodePlan): string[] {
+  if (plan.output.videoMode !== 'copy') return []
+  const endSeconds = getPlannedVideoEndSeconds(plan).toFixed(3)
+  const duration = `min(DURATION\\,max(1\\,${endSeconds}/TB-PTS))`
+  return ['-bsf:v', `setts=pts=PTS:dts=DTS:duration='${duration}'`]
+}
+
+/**
  * Builds the command that copies the listed video and the sound into the output container,
  * without its output path. `audioPath` is null when the sound, if any, is in the listed files.
  */
@@ -66,6 +77,7 @@ export function buildMuxArguments(
     ...['-format_whitelist', 'concat,mov', '-i', listPath],
     ...(audioPath ? [...INPUT_WHITELIST_ARGUMENTS, '-vn', '-i', audioPath] : []),
     ...['-map', `0:${videoStreamIndex}`, ...buildAudioMapArguments(plan), '-c', 'copy'],
+    ...buildVideoEndArguments(plan),
     // Apple's players refuse the default tag, hev1.
     ...(output.videoCodec === 'hevc' && settings.container !== 'mkv' ? ['-tag:v', 'hvc1'] : []),
   ]

@@ -3,7 +3,7 @@ import { getSelectedAudioTrack, SAMPLES_PER_AAC_PACKET } from '../media/media-in
 import { readMediaProperties } from '../media/media-properties'
 import { readProbeReport, type ProbeReport } from '../media/probe-report'
 import type { Encoder } from '../services'
-import { getPlannedFrameCount, type EncodePlan } from './encode-plan'
+import { getPlannedFrameCount, getPlannedVideoEndSeconds, type EncodePlan } from './encode-plan'
 
 const DURATION_TOLERANCE_MS = 200
 
@@ -49,13 +49,8 @@ export async function findAudioFault(
 function compareWithPlan(report: ProbeReport | null, plan: EncodePlan): (string | null)[] {
   const { clips, output } = plan
   const actual = readMediaProperties(report)
-  const lastClip = clips.at(-1)
-  const durationMs = (lastClip?.endSeconds ?? 0) * 1000
-  // A copied picture cannot be extended to where the last clip's sound ends.
-  const soundOnlyMs =
-    output.videoMode === 'copy' && lastClip
-      ? lastClip.input.durationMs - lastClip.input.video.durationMs
-      : 0
+  const durationMs = (clips.at(-1)?.endSeconds ?? 0) * 1000
+  const videoDurationMs = getPlannedVideoEndSeconds(plan) * 1000
   const audioTrack = getSelectedAudioTrack(actual)
   const { frameCount } = actual.video
   return [
@@ -63,7 +58,7 @@ function compareWithPlan(report: ProbeReport | null, plan: EncodePlan): (string 
     findValueFault('video codec', actual.videoCodec, output.videoCodec),
     findValueFault('audio codec', actual.audioCodec, output.audioCodec),
     findValueFault('frame size', formatFrameSize(actual), formatFrameSize(output)),
-    findDurationFault('video duration', actual.video.durationMs, durationMs - soundOnlyMs),
+    findDurationFault('video duration', actual.video.durationMs, videoDurationMs),
     audioTrack && findDurationFault('audio duration', audioTrack.endMs, durationMs),
     frameCount === null
       ? null

@@ -62,6 +62,13 @@ function getColorMatrix(stream: ProbedStream): VideoStream['colorMatrix'] {
   return COLOR_MATRICES[stream.color_space ?? ''] ?? (isStandardDefinition ? 'bt601' : 'bt709')
 }
 
+/** The header of a fragmented MP4 counts only the frames that precede its fragments, if any. */
+function getFrameCount(stream: ProbedStream): number | null {
+  const { nb_frames: frameCount, duration = 0 } = stream
+  const impliedFrameCount = Math.round(duration * parseRatio(stream.avg_frame_rate))
+  return frameCount && frameCount >= impliedFrameCount ? frameCount : null
+}
+
 export function readVideoStream(report: ProbeReport, stream: ProbedStream): VideoStream {
   const packets = getPackets(report, stream)
   const [firstPacket] = packets
@@ -78,7 +85,7 @@ export function readVideoStream(report: ProbeReport, stream: ProbedStream): Vide
     startSeconds,
     durationMs: Math.round((getEndSeconds(report, stream) - startSeconds) * 1000),
     frameRate,
-    frameCount: stream.nb_frames ?? null,
+    frameCount: getFrameCount(stream),
     timeBase: stream.time_base,
     pixelFormat: stream.pix_fmt ?? 'unknown',
     hasSquarePixels: getPixelAspectRatio(stream) === 1,

@@ -70,7 +70,7 @@ test.each(['baseline', 'vfr_no_frames_100ms_to_1000ms', 'start_time_nonzero.ts']
   },
 )
 
-test('keeps the colour of a yellow caption', async () => {
+test('keeps the color of a yellow caption', async () => {
   const { outputPath } = await createPipeline().burn('landscape_1280x720_10fps')
 
   // FFmpeg 5.1 draws with the BT.601 matrix, which gives 255, 240, 0.
@@ -108,7 +108,7 @@ test('keeps the first size of a video whose size changes part-way', async () => 
   await expectTimeline(outputPath, { durationSeconds: 4, flashTimes: [1, 3] })
 })
 
-test('runs no scale or colour conversion on a video that already fits', async () => {
+test('runs no scale or color conversion on a video that already fits', async () => {
   const pipeline = createPipeline()
 
   const { logLines } = await pipeline.burn('baseline')

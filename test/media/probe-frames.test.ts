@@ -17,7 +17,7 @@ test.each([
   ['hdr_pq_10bit.mp4', 320, 180],
   ['cover_art.mp4', 320, 180],
   ['start_time_nonzero.ts', 320, 180],
-])('the thumbnail of %s is upright, true in colour and %ix%i', async (name, width, height) => {
+])('the thumbnail of %s is upright, true in color and %ix%i', async (name, width, height) => {
   const { services, getPath } = createPipeline()
 
   const { thumbnailUri } = await importVideo(services, createPickedFile(getFixturePath(name)))

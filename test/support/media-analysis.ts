@@ -69,7 +69,7 @@ export function getPixel({ width, data }: Frame, x: number, y: number): Rgb {
   return [data[offset]!, data[offset + 1]!, data[offset + 2]!]
 }
 
-/** Returns the largest difference between two colours in any channel. */
+/** Returns the largest difference between two colors in any channel. */
 export function getColorDistance(first: Rgb, second: Rgb) {
   return Math.max(...first.map((value, index) => Math.abs(value - second[index]!)))
 }

@@ -61,7 +61,7 @@ export async function expectTimeline(filePath: string, expected: Timeline) {
 }
 
 /**
- * Asserts that the fixture's picture at `timeSeconds` has the right colour, is upright and
+ * Asserts that the fixture's picture at `timeSeconds` has the right color, is upright and
  * undistorted, and is centred at `pictureSize` (by default, the whole frame).
  */
 export async function expectPicture(

@@ -21,7 +21,7 @@ export function probeFixture(services: HostServices, fileName: string) {
 
 export async function createSubtitleRequest(text = CAPTION_SRT) {
   const document = await parseSubtitle({ name: 'talk.srt', bytes: new TextEncoder().encode(text) })
-  // A thick caption keeps its colour through chroma subsampling on a small frame.
+  // A thick caption keeps its color through chroma subsampling on a small frame.
   const style = {
     ...DEFAULT_SUBTITLE_STYLE,
     sizePt: 96,

@@ -89,7 +89,7 @@ export function createPipeline({
     return { outputPath, sizeBytes, logLines, progressReports, output: describeOutput(request) }
   }
 
-  /** Prepares large subtitles, so that their colour survives at the fixtures' size. */
+  /** Prepares large subtitles, so that their color survives at the fixtures' size. */
   async function prepareTrack(
     video: MediaInput,
     subtitleName = 'cue_300ms_to_800ms.srt',

@@ -7,7 +7,7 @@ import type { OutputRequest } from './encode-request'
 
 /** A difference between the inputs and the output that the user could see or hear. */
 export type OutputChange =
-  /** HDR becomes standard colour. */
+  /** HDR becomes standard color. */
   | 'tone_mapped'
   /** A clip has more pixels than the output gives it. */
   | 'downscaled'

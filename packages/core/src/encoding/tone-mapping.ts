@@ -58,7 +58,7 @@ function compressLight(light: number): number {
 }
 
 /**
- * Compressing all channels by one factor keeps the hue, but makes a sunlit colour darker than the
+ * Compressing all channels by one factor keeps the hue, but makes a sunlit color darker than the
  * grey beside it. Compressing each channel keeps its brightness, but bleaches skin and sky. The
  * mean of the two looks natural.
  */

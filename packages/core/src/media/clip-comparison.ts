@@ -10,7 +10,7 @@ type VideoDifference =
   | 'hdr'
   | 'frame_rate'
   | 'video_codec'
-  /** Other codec parameters, pixel shape, colour tags or interlacing. */
+  /** Other codec parameters, pixel shape, color tags or interlacing. */
   | 'video_format'
   /** The clip itself is not 4:2:0 H.264 or HEVC in MP4 or MOV. */
   | 'uncopyable_format'

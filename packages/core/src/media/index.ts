@@ -4,7 +4,7 @@ export {
   suggestFrameSize,
   type ClipDifference,
 } from './clip-comparison'
-export { capFrameSize, frameSizeSchema, isSameShape, type FrameSize } from './frame-size'
+export { frameSizeSchema, isSameShape, type FrameSize } from './frame-size'
 export { importVideo } from './import-video'
 export { INPUT_WHITELIST_ARGUMENTS } from './input-whitelist'
 export {

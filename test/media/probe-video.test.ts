@@ -78,6 +78,14 @@ test.each([
   })
 })
 
+test('refuses a video whose only sound cannot be decoded', async () => {
+  const filePath = await createFile('sound.mov', [...BASELINE_INPUT, '-c:a', 'pcm_s16le'])
+  // FFmpeg has no decoder for the codec tag apac.
+  fs.writeFileSync(filePath, fs.readFileSync(filePath, 'latin1').replace('sowt', 'apac'), 'latin1')
+
+  await expect(createPipeline().probe(filePath)).rejects.toThrow('sound is in a format')
+})
+
 test.each([
   ['wide.mp4', 'color=size=8200x16:duration=0.1', '8192 pixels a side'],
   ['long.mp4', 'color=size=16x16:rate=1/1000:duration=44000', '12 hours'],

@@ -16,6 +16,8 @@ const UNREADABLE_MESSAGE = 'This file is not a video, or it is damaged. Pick ano
 const NO_PICTURE_MESSAGE = 'This file has no picture. Pick a video.'
 const UNSUPPORTED_MESSAGE =
   'This video is in a format that Subweld cannot read. Export it as H.264 or HEVC and pick it again.'
+const UNSUPPORTED_SOUND_MESSAGE =
+  'This video’s sound is in a format that Subweld cannot read. Export it with AAC sound and pick it again.'
 const TRUNCATED_MESSAGE =
   'This video is incomplete: it stops before its end. Copy or download it again.'
 
@@ -32,6 +34,11 @@ function isDecodableVideo(stream: ProbedStream): boolean {
     stream.width * stream.height > 0 &&
     getSideData(stream).dv_profile !== INCOMPATIBLE_DOLBY_VISION_PROFILE
   )
+}
+
+/** A recorder can declare an audio stream and write nothing to it, which leaves no channels. */
+function hasSound(stream: ProbedStream): boolean {
+  return stream.codec_type === 'audio' && stream.channels > 0
 }
 
 function isFont({ codec_type, tags }: ProbedStream): boolean {
@@ -60,6 +67,9 @@ export function readMediaProperties(report: ProbeReport | null): MediaProperties
     throw new JobError('media', TRUNCATED_MESSAGE)
   }
   if (!isDecodableVideo(videoStream)) throw new JobError('media', UNSUPPORTED_MESSAGE)
+  if (audioStreams.length === 0 && report.streams.some(hasSound)) {
+    throw new JobError('media', UNSUPPORTED_SOUND_MESSAGE)
+  }
   const video = readVideoStream(report, videoStream)
   if (video.durationMs <= 0) throw new JobError('media', UNREADABLE_MESSAGE)
 

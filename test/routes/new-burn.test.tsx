@@ -39,6 +39,12 @@ describe('picking files', () => {
     expect(screen.getByText('“One”')).toBeOnTheScreen()
   })
 
+  test('shows the first cue of a file that has errors', async () => {
+    await renderBurnDraft(`${VALID_SRT}\n4\n00:00:01,800 -> 00:00:01,900\nFour\n`)
+
+    expect(screen.getByText('“One”')).toBeOnTheScreen()
+  })
+
   test('a slow pick shows that the video is on its way', async () => {
     const { services } = await renderApp({ initialUrl: '/burn' })
     services.filePicker.pickVideos.mockReturnValueOnce(new Promise(() => {}))

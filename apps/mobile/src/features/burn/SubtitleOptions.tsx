@@ -1,12 +1,6 @@
 import { formatCount } from '@subweld/core/formatting'
-import {
-  canChooseEncoding,
-  formatEncoding,
-  getCuePlainText,
-  type SubtitleDocument,
-} from '@subweld/core/subtitles'
+import { canChooseEncoding, formatEncoding, type SubtitleDocument } from '@subweld/core/subtitles'
 import { router } from 'expo-router'
-import Captions from 'lucide-react-native/icons/captions'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Languages from 'lucide-react-native/icons/languages'
 import Palette from 'lucide-react-native/icons/palette'
@@ -16,10 +10,9 @@ import { useStore } from 'zustand'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
 import { useStores } from '@/stores/stores-context'
+import { FirstCueRow } from './FirstCueRow'
 import type { SubtitleSheet } from './SubtitleSheetHost'
 import { formatOffset } from './timing-shift'
-
-const MAX_FIRST_CUE_LENGTH = 120
 
 interface SubtitleOptionsProps {
   document: SubtitleDocument
@@ -36,13 +29,7 @@ export function SubtitleOptions({ document, correctionCount, onOpenSheet }: Subt
 
   return (
     <RowGroup>
-      <ListRow
-        icon={Captions}
-        label={`“${getFirstCueText(document)}”`}
-        labelLineCount={1}
-        value="All cues"
-        onPress={() => router.push('/burn/cues')}
-      />
+      <FirstCueRow document={document} />
       {warningCount > 0 && (
         <ListRow
           icon={TriangleAlert}
@@ -85,10 +72,4 @@ export function SubtitleOptions({ document, correctionCount, onOpenSheet }: Subt
       )}
     </RowGroup>
   )
-}
-
-function getFirstCueText(document: SubtitleDocument): string {
-  const cue = document.cues.find((candidate) => getCuePlainText(document, candidate) !== '')
-  const text = cue ? getCuePlainText(document, cue) : '…'
-  return text.slice(0, MAX_FIRST_CUE_LENGTH).replace(/\n/g, ' ')
 }

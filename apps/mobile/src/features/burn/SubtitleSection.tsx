@@ -17,6 +17,7 @@ import { CorrectionCard } from './CorrectionCard'
 import { DraftProblemCard } from './DraftProblemCard'
 import { FilePickerCard } from './FilePickerCard'
 import { FileSummary } from './FileSummary'
+import { FirstCueRow } from './FirstCueRow'
 import { MissingFontsNotice } from './MissingFontsNotice'
 import { NoVisibleCueNotice } from './NoVisibleCueNotice'
 import { formatProblemCounts, splitBySeverity } from './problem-labels'
@@ -74,6 +75,7 @@ export function SubtitleSection() {
                 value="View all"
                 onPress={() => router.push('/burn/errors')}
               />
+              {document.cues.length > 0 && <FirstCueRow document={document} />}
             </RowGroup>
           )}
         </>

@@ -13,6 +13,7 @@ import { openWorkDirectory } from './work-directory'
 import { createWorkManifest, getOutputFileName } from './work-manifest'
 import { writeAudio } from './write-audio'
 import { writeOutput } from './write-output'
+import { writePoster, type PosterRequest } from './write-poster'
 import { ParameterSetError, writeSegments } from './write-segments'
 
 interface EncodeOptions {
@@ -23,6 +24,8 @@ interface EncodeOptions {
   onLogLine(line: string): void
   /** Sees the log of each video command, failed or not. Rejecting discards that segment. */
   inspectLog?: (logLines: string[]) => Promise<void>
+  /** A frame to save as a JPEG. If that fails, the file is missing or empty. */
+  poster?: PosterRequest
   segmentDurationSeconds?: number
 }
 
@@ -44,7 +47,7 @@ async function encodeWith(
   encoderName: string,
   context: RunContext,
   { subtitleTrack }: EncodeRequest,
-  { workDirectoryUri, inspectLog }: EncodeOptions,
+  { workDirectoryUri, inspectLog, poster }: EncodeOptions,
 ): Promise<EncodeResult> {
   const { encoder, onLogLine, plan, progress, services } = context
   const manifest = await createWorkManifest(services, plan, encoderName, subtitleTrack)
@@ -56,9 +59,11 @@ async function encodeWith(
   const run = { ...context, directory }
   const outputFileName = getOutputFileName(plan)
   const outputUri = directory.getUri(outputFileName)
+  const writeRequestedPoster = async () => poster && writePoster(run, poster)
 
   // An earlier run can have been stopped while it was saving the finished file.
   if (directory.hasFile(outputFileName) && !(await findOutputFault(encoder, outputUri, plan))) {
+    await writeRequestedPoster()
     progress.reportFinished('resumed')
   } else {
     const assFilter = subtitleTrack && (await buildAssFilter(encoder, subtitleTrack))
@@ -66,7 +71,10 @@ async function encodeWith(
       (signal) => writeSegments({ ...run, signal }, { encoderName, assFilter, inspectLog }),
       (signal) => writeAudio({ ...run, signal, encoder: services.createEncoder() }),
     ])
-    await writeOutput(run)
+    await runConcurrently(run.signal, [
+      (signal) => writeOutput({ ...run, signal }),
+      writeRequestedPoster,
+    ])
     progress.reportFinished('retained')
   }
   await directory.deleteFilesExcept(outputFileName)

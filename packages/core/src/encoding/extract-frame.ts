@@ -16,8 +16,6 @@ interface FrameOptions {
   /** The app URI of the JPEG to write. */
   outputUri: string
   maxShortSide: number
-  /** Rules out the OS extractor, which on Android returns the nearest keyframe. */
-  isExact?: boolean
   /** Lets the caller cancel the extraction. */
   encoder?: Encoder
 }
@@ -26,9 +24,9 @@ interface FrameOptions {
 const MAX_UNSOUGHT_TIME_MS = 5000
 
 /** JPEG is always full-range BT.601. */
-const JPEG_FILTERS = ['scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=pc']
+export const JPEG_FILTERS = ['scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=pc']
 
-async function writeJpeg(encoder: Encoder, sourceArguments: string[], outputUri: string) {
+export async function writeJpeg(encoder: Encoder, sourceArguments: string[], outputUri: string) {
   const { status } = await encoder.run([
     ...['-hide_banner', '-y', ...sourceArguments],
     ...['-frames:v', '1', '-pix_fmt', 'yuvj420p', '-q:v', '3', '-f', 'mjpeg'],
@@ -85,18 +83,18 @@ async function extractWithEngine(
 export async function extractFrame(
   services: FrameServices,
   input: MediaInput,
-  { encoder = services.createEncoder(), isExact = false, ...frameOptions }: FrameOptions,
+  { encoder = services.createEncoder(), ...frameOptions }: FrameOptions,
 ): Promise<void> {
   const { fileStore } = services
   const { outputUri, maxShortSide } = frameOptions
   const lastFrameMs = Math.max(0, input.video.durationMs - 2000 / input.fps)
   const timeMs = Math.floor(Math.min(frameOptions.timeMs, lastFrameMs))
-  const options = { ...frameOptions, timeMs, encoder, isExact }
+  const options = { ...frameOptions, timeMs, encoder }
   const frameSize = capFrameSize(input, maxShortSide)
 
   const attempts = [
     // The OS decodes in hardware, but its tone mapping would not match the output's.
-    ...(isExact || input.video.hdrTransfer
+    ...(input.video.hdrTransfer
       ? []
       : [() => extractWithSystem(services, input, options, frameSize)]),
     () => extractWithEngine(services, input, options, frameSize),

@@ -1,6 +1,4 @@
-import { extractFrame, JobError, MISSING_INPUT_MESSAGE, type encodeVideo } from '../encoding'
-import { probeVideo } from '../media'
-import type { PickedFile } from '../services'
+import { JobError, MISSING_INPUT_MESSAGE, type encodeVideo } from '../encoding'
 import { findSubtitleFailure } from '../subtitle-rendering'
 import type { Job } from './job'
 import { getJobUris } from './job-files'
@@ -10,8 +8,6 @@ import type { JobOutput } from './job-transitions'
 import type { ProgressTracker } from './progress-tracker'
 import { publishOutput } from './publish-output'
 import { findStorageShortage } from './storage-space'
-
-const POSTER_SHORT_SIDE = 720
 
 export interface PipelineOptions {
   encodeVideo: typeof encodeVideo
@@ -44,8 +40,11 @@ async function checkSubtitleLog(services: JobServices, { subtitle }: Job, logLin
 function encodeJob(services: JobServices, run: Run) {
   const { job, signal, log, progressTracker, segmentDurationSeconds } = run
   const request = { ...job, subtitleTrack: job.subtitle?.track ?? null }
+  const { workDirectoryUri, posterUri } = getJobUris(job.id)
   return run.encodeVideo(services, request, {
-    workDirectoryUri: getJobUris(job.id).workDirectoryUri,
+    workDirectoryUri,
+    // A merge needs no poster: it starts with its first clip.
+    poster: job.subtitle ? { timeMs: job.subtitle.posterTimeMs, uri: posterUri } : undefined,
     signal,
     segmentDurationSeconds,
     onProgress: progressTracker.reportEncoding,
@@ -58,22 +57,9 @@ function encodeJob(services: JobServices, run: Run) {
   })
 }
 
-/** Returns null where there is no poster. A merge needs none: it starts with its first clip. */
-async function createPoster(services: JobServices, { job, log }: Run, output: PickedFile) {
-  if (!job.subtitle) return null
+async function findPosterUri({ fileStore }: JobServices, job: Job): Promise<string | null> {
   const { posterUri } = getJobUris(job.id)
-  try {
-    await extractFrame(services, await probeVideo(services, output), {
-      timeMs: job.subtitle.posterTimeMs,
-      outputUri: posterUri,
-      maxShortSide: POSTER_SHORT_SIDE,
-      isExact: true,
-    })
-    return posterUri
-  } catch (error) {
-    log.append(`Cannot extract the poster frame. ${String(error)}`)
-    return null
-  }
+  return (await fileStore.getInfo(posterUri))?.sizeBytes ? posterUri : null
 }
 
 /**
@@ -89,7 +75,7 @@ export async function runJob(services: JobServices, run: Run): Promise<JobOutput
 
   const { outputUri: uri, sizeBytes } = await encodeJob(services, run)
   progressTracker.reportSaving()
-  const posterUri = await createPoster(services, run, { uri, name: job.name, sizeBytes })
+  const posterUri = await findPosterUri(services, job)
   await log.save()
   if (signal.aborted) throw new Error('The run was aborted before its output was published.')
   const stagedOutput = { uri, sizeBytes, posterUri }

@@ -135,7 +135,7 @@ test('a moved input that is picked again keeps the complete segments', async () 
   const { app, input, inputPath, job } = await interruptBurnOfCopy()
   const movedPath = path.join(createTemporaryDirectory(), 'clip.mp4')
   fs.renameSync(inputPath, movedPath)
-  expect(await app.retryJob(job.id)).toMatchObject({ missingInputId: input.id })
+  expect(await app.retryJob(job.id)).toMatchObject({ faultyInputId: input.id })
 
   const replacement = await probeVideo(app.services, createPickedFile(movedPath))
   await app.queue.replaceInput(job.id, input.id, replacement)

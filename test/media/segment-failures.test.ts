@@ -35,7 +35,7 @@ test.each([
   await expect(pipeline.encode('merge', inputs)).rejects.toMatchObject({
     kind: 'media',
     message: MISSING_INPUT_MESSAGE,
-    details: { missingInputId: inputs[1].id },
+    details: { faultyInputId: inputs[1].id },
   })
   expect(pipeline.listWorkFiles()).not.toContain('output.mp4')
 })
@@ -68,6 +68,7 @@ test('a copied merge names the H.264 clip whose middle was never written', async
   await expect(createPipeline().merge(['long_29_97fps', damagedPath])).rejects.toMatchObject({
     kind: 'media',
     message: expect.stringContaining('“second.mp4” is damaged'),
+    details: { faultyInputId: expect.any(String) },
   })
 })
 

@@ -48,6 +48,15 @@ test('a damaged video can be picked again', async () => {
   expect(await screen.findByRole('button', { name: 'Pick the video again' })).toBeOnTheScreen()
 })
 
+test('the damaged clip of a merge can be picked again', async () => {
+  const inputs = [createMediaInput({ id: 'a' }), createMediaInput({ id: 'b', name: 'ferry.mp4' })]
+  await renderJobDetail({ status: 'failed', errorKind: 'media', inputs, faultyInputId: 'b' })
+
+  await pressButton('Pick the video again')
+
+  expect(screen.getByText('Find ferry.mp4')).toBeOnTheScreen()
+})
+
 test('a subtitle failure leads to the subtitle problem', async () => {
   const app = await renderFailedBurn(createSubtitleFailureScript(2))
 

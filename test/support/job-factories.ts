@@ -42,7 +42,7 @@ export function createJob(overrides: Partial<Job> = {}): Job {
     speed: 4,
     errorKind: null,
     errorMessage: null,
-    missingInputId: null,
+    faultyInputId: null,
     createdAt,
     queuedAt: createdAt,
     startedAt: createdAt,

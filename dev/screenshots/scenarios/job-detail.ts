@@ -200,7 +200,7 @@ export const scenarios: Scenario[] = [
           errorKind: 'media',
           errorMessage: MISSING_INPUT_MESSAGE,
           videos: [{ sample: 'dolomites.mp4', id: 'input' }],
-          missingInputId: 'input',
+          faultyInputId: 'input',
         },
       ])
       await open()

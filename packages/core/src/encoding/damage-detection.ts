@@ -24,9 +24,9 @@ function countErrors(logLines: readonly string[], pattern: RegExp): number {
   return errorCount
 }
 
-function createDamagedInputError({ name }: MediaInput): JobError {
+function createDamagedInputError({ id, name }: MediaInput): JobError {
   const message = `“${name}” is damaged: part of it cannot be read. Copy or download it again.`
-  return new JobError('media', message)
+  return new JobError('media', message, { faultyInputId: id })
 }
 
 /**

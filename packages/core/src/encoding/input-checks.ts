@@ -9,7 +9,7 @@ const MAX_UNPLANNED_MS = 1000
 
 async function getInputInfo(fileStore: FileStore, input: MediaInput): Promise<FileInfo> {
   const info = await fileStore.getInfo(input.uri)
-  if (!info) throw new JobError('media', MISSING_INPUT_MESSAGE, { missingInputId: input.id })
+  if (!info) throw new JobError('media', MISSING_INPUT_MESSAGE, { faultyInputId: input.id })
   return info
 }
 

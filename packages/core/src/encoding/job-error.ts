@@ -8,8 +8,8 @@ export const INTERRUPTED_MESSAGE = 'Interrupted; tap Retry'
 export const MISSING_INPUT_MESSAGE = 'File moved or deleted'
 
 interface JobErrorDetails {
-  /** The input that could not be read. */
-  missingInputId?: string
+  /** The input that is missing or damaged. */
+  faultyInputId?: string
   subtitleProblem?: SubtitleProblem
   cause?: unknown
 }

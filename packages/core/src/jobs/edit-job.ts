@@ -50,7 +50,7 @@ export async function replaceInput(
     const editedJob = {
       ...job,
       inputs: job.inputs.map((old) => (old === previous ? { ...input, order: old.order } : old)),
-      missingInputId: job.missingInputId === inputId ? null : job.missingInputId,
+      faultyInputId: job.faultyInputId === inputId ? null : job.faultyInputId,
     }
     if (isSame || !job.subtitle) return editedJob
     const fonts = context.getImportedFonts()

@@ -20,7 +20,7 @@ export const INITIAL_RUN_FIELDS = {
   speed: null,
   errorKind: null,
   errorMessage: null,
-  missingInputId: null,
+  faultyInputId: null,
   startedAt: null,
   finishedAt: null,
 } satisfies Partial<Job>
@@ -60,12 +60,12 @@ export function markSucceeded(job: Job, output: JobOutput, date: Date): Job {
 }
 
 export function markFailed(job: Job, error: JobError, date: Date): Job {
-  const { missingInputId = null, subtitleProblem } = error.details
+  const { faultyInputId = null, subtitleProblem } = error.details
   const problems = subtitleProblem ? [subtitleProblem] : []
   return changeStatus(job, 'failed', {
     errorKind: error.kind,
     errorMessage: error.message,
-    missingInputId,
+    faultyInputId,
     subtitle: job.subtitle && { ...job.subtitle, problems },
     finishedAt: date.toISOString(),
   })

@@ -54,8 +54,8 @@ export const jobSchema = z.object({
   speed: z.number().nullable(),
   errorKind: z.enum(ERROR_KINDS).nullable(),
   errorMessage: z.string().nullable(),
-  /** The input to pick again after "File moved or deleted". */
-  missingInputId: z.string().nullable(),
+  /** The missing or damaged input that failed the job, for the user to pick again. */
+  faultyInputId: z.string().nullable(),
   createdAt: z.iso.datetime(),
   /** Orders the queue. Retry renews it. */
   queuedAt: z.iso.datetime(),

@@ -20,7 +20,7 @@ test('a job whose input is gone fails and names that input', async () => {
   expect(app.getJob(id)).toMatchObject({
     errorKind: 'media',
     errorMessage: 'File moved or deleted',
-    missingInputId: inputs[1].id,
+    faultyInputId: inputs[1].id,
   })
 })
 

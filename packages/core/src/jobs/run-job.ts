@@ -25,7 +25,7 @@ async function checkInputsExist({ fileStore }: JobServices, { inputs }: Job): Pr
   const infos = await Promise.all(inputs.map(({ uri }) => fileStore.getInfo(uri)))
   const missingInput = inputs[infos.indexOf(null)]
   if (!missingInput) return
-  throw new JobError('media', MISSING_INPUT_MESSAGE, { missingInputId: missingInput.id })
+  throw new JobError('media', MISSING_INPUT_MESSAGE, { faultyInputId: missingInput.id })
 }
 
 /** libass reports most failures in the log while FFmpeg still exits 0. */

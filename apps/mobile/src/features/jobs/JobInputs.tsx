@@ -1,3 +1,4 @@
+import { MISSING_INPUT_MESSAGE } from '@subweld/core/encoding'
 import { formatCount, formatFileSize } from '@subweld/core/formatting'
 import type { Job } from '@subweld/core/jobs'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
@@ -10,7 +11,8 @@ import { RowGroup } from '@/components/RowGroup'
 const COLLAPSED_INPUT_COUNT = 3
 
 export function JobInputs({ job }: { job: Job }) {
-  const { inputs, subtitle, missingInputId } = job
+  const { inputs, subtitle, faultyInputId } = job
+  const faultLabel = job.errorMessage === MISSING_INPUT_MESSAGE ? 'Missing' : 'Damaged'
   // A button that hides one row would take as much space as the row.
   const [isExpanded, setIsExpanded] = useState(inputs.length <= COLLAPSED_INPUT_COUNT + 1)
   const visibleInputs = isExpanded ? inputs : inputs.slice(0, COLLAPSED_INPUT_COUNT)
@@ -21,10 +23,10 @@ export function JobInputs({ job }: { job: Job }) {
         <ListRow
           key={index}
           icon={Film}
-          iconColor={input.id === missingInputId ? 'danger' : 'secondary'}
+          iconColor={input.id === faultyInputId ? 'danger' : 'secondary'}
           label={input.name}
           labelLineCount={1}
-          value={input.id === missingInputId ? 'Missing' : formatFileSize(input.sizeBytes)}
+          value={input.id === faultyInputId ? faultLabel : formatFileSize(input.sizeBytes)}
         />
       ))}
       {!isExpanded && (

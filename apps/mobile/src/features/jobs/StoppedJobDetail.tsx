@@ -11,9 +11,9 @@ import { RepickButton } from './RepickButton'
 import { useJobCommands } from './use-job-commands'
 
 /** Returns the input that failed the job, where it is known. */
-function findFaultyInput({ inputs, errorKind, missingInputId }: Job): MediaInput | undefined {
+function findFaultyInput({ inputs, errorKind, faultyInputId }: Job): MediaInput | undefined {
   if (errorKind === 'media' && inputs.length === 1) return inputs[0]
-  return inputs.find((input) => input.id === missingInputId)
+  return inputs.find((input) => input.id === faultyInputId)
 }
 
 /** Job detail for a failed or cancelled job. */

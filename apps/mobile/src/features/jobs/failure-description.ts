@@ -23,9 +23,9 @@ export function describeFailure(job: Job): { title: string; message: string } {
     }
   }
 
-  const missingInput = job.inputs.find((input) => input.id === job.missingInputId)
-  if (missingInput) {
-    const message = `${missingInput.name} is no longer where it was. Pick it again, and the rest of the job stays as you set it.`
+  const faultyInput = job.inputs.find((input) => input.id === job.faultyInputId)
+  if (faultyInput && errorMessage === MISSING_INPUT_MESSAGE) {
+    const message = `${faultyInput.name} is no longer where it was. Pick it again, and the rest of the job stays as you set it.`
     return { title: MISSING_INPUT_MESSAGE, message }
   }
 

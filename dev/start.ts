@@ -40,7 +40,9 @@ async function startEntitlementServer() {
   }
   const { startDevServer, TEST_ORDER_NOS } = await import('./server/dev-server')
   const server = await startDevServer({ databaseUrl, port: 0 }).catch((cause: Error) => {
-    throw new Error(`PostgreSQL at DATABASE_URL cannot be used: ${cause.message}`, { cause })
+    // A migration error has a stack trace in its message.
+    const [reason] = cause.message.split('\n')
+    throw new Error(`PostgreSQL at DATABASE_URL cannot be used: ${reason}`, { cause })
   })
   console.log(`The entitlement server is at ${server.url}. Restore ${TEST_ORDER_NOS.restorable}.`)
   return server

@@ -1,24 +1,12 @@
 import { INPUTS_DIRECTORY_URI } from '@subweld/core/files'
 import { AccessDeniedError } from '@subweld/core/services'
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library'
-import { execFileSync } from 'node:child_process'
-import path from 'node:path'
-import { FFMPEG_PATH } from '../../dev/host/ffmpeg-paths'
-import { createPickedFile, getFixturePath } from '../support/media-fixtures'
 import { renderApp } from './support/render-app'
-import { createTemporaryDirectory, getPickedFixture } from './support/test-services'
+import { createClip, getPickedFixture } from './support/test-services'
 import { addClips, pressButton, startMergeDraft } from './support/user-actions'
 
 function getClip(name, fixtureName = 'baseline.mp4') {
   return { ...getPickedFixture(fixtureName), name }
-}
-
-/** Writes a variant of the baseline fixture with FFmpeg's output `options`. */
-function createClip(name, options) {
-  const clipPath = path.join(createTemporaryDirectory(), name)
-  const input = ['-v', 'error', '-i', getFixturePath('baseline.mp4')]
-  execFileSync(FFMPEG_PATH, [...input, ...options, clipPath])
-  return createPickedFile(clipPath)
 }
 
 async function renderMergeDraft(clips) {

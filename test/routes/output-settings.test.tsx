@@ -1,7 +1,7 @@
 import { FREE_PRESET } from '@subweld/core/encoding'
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import { renderApp } from './support/render-app'
-import { createTestServices, getPickedFixture } from './support/test-services'
+import { createClip, createTestServices, getPickedFixture } from './support/test-services'
 import { pressButton, startBurnDraft, startMergeDraft } from './support/user-actions'
 
 function createPremiumServices() {
@@ -127,6 +127,20 @@ test('lets a free user choose another audio track', async () => {
   fireEvent.press(screen.getByRole('radio', { name: /^Track 1/ }))
 
   expect((await startJob(app)).inputs[0].audioStreamIndex).toBe(1)
+})
+
+test('names an audio track by its language and title', async () => {
+  const { services } = await renderApp()
+  const clip = createClip('dubbed.mkv', [
+    ...['-map', '0', '-map', '0:a', '-c', 'copy'],
+    ...['-metadata:s:a:1', 'language=ger', '-metadata:s:a:1', 'title=Commentary'],
+  ])
+  await startMergeDraft(services, [clip, getPickedFixture('baseline.mp4')])
+  await pressButton('Next: Output')
+
+  await pressButton(/^dubbed.mkv,/)
+
+  expect(screen.getByRole('radio', { name: /^German · Commentary/ })).toBeOnTheScreen()
 })
 
 test('warns before Start when storage is short', async () => {

@@ -1,3 +1,4 @@
+import { generateMediaFixtures, getFixturePath } from '../../../test/support/media-fixtures'
 import { openClipChooser, pickBurnInputs } from '../../harness/app-steps'
 import type { Scenario } from '../scenario'
 
@@ -43,6 +44,19 @@ export const scenarios: Scenario[] = [
       await waitForText('These clips don’t match')
       await tap('Next: Output')
       await capture('changes')
+    },
+  },
+  {
+    name: 'audio-tracks',
+    async run(session) {
+      const { open, tap, capture } = session
+      generateMediaFixtures()
+      await open()
+      await pickBurnInputs(session, getFixturePath('audio_two_tracks_second_default.mp4'))
+      await tap('Next: Style')
+      await tap('Next: Output')
+      await tap('Audio track')
+      await capture('audio-tracks')
     },
   },
   {

@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { Platform } from 'react-native'
 import { createFakeBilling } from '../../../dev/billing.fake'
+import { FFMPEG_PATH } from '../../../dev/host/ffmpeg-paths'
 import { createHostServices } from '../../../dev/host/host-services'
 import { createPickedFile, getFixturePath } from '../../support/media-fixtures'
 
@@ -24,6 +26,14 @@ afterAll(() => {
 /** Describes a generated media fixture as a picker would. */
 export function getPickedFixture(fileName: string) {
   return createPickedFile(getFixturePath(fileName))
+}
+
+/** Writes a variant of the baseline fixture with FFmpeg's output `options`. */
+export function createClip(name, options) {
+  const clipPath = path.join(createTemporaryDirectory(), name)
+  const input = ['-v', 'error', '-i', getFixturePath('baseline.mp4')]
+  execFileSync(FFMPEG_PATH, [...input, ...options, clipPath])
+  return createPickedFile(clipPath)
 }
 
 /** Writes a file outside the app's container, and describes it as a picker would. */

@@ -6,6 +6,8 @@ import { startHostServer } from './host/server/host-server'
 import { buildBundle, startMetro } from './host/server/metro'
 
 const DATA_DIRECTORY = path.resolve(process.env.DATA_DIRECTORY || path.join(__dirname, '.data'))
+/** A browser remembers the notification permission for each port. */
+const PREFERRED_PORT = 8081
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP']
 
 async function startPreview(): Promise<void> {
@@ -49,7 +51,7 @@ async function startEntitlementServer() {
 }
 
 async function startWarmMetro() {
-  const metro = await startMetro()
+  const metro = await startMetro(PREFERRED_PORT)
   // The page shows a build error too, and reloads once the source is corrected.
   await buildBundle(metro.origin).catch((error: Error) => console.error(error.message))
   return metro

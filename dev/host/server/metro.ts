@@ -5,7 +5,6 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import getPort from 'get-port'
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
-const PREFERRED_PORT = 8081
 const POLL_INTERVAL_MS = 200
 
 interface Metro {
@@ -16,8 +15,8 @@ interface Metro {
 }
 
 /** Starts the bundler for the browser preview on a free port. It needs no network. */
-export async function startMetro(): Promise<Metro> {
-  const port = await getPort({ port: PREFERRED_PORT })
+export async function startMetro(preferredPort?: number): Promise<Metro> {
+  const port = await getPort({ port: preferredPort })
   const origin = `http://localhost:${port}`
   const child = spawn(
     process.execPath,

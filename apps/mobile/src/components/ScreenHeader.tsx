@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.screen,
   },
   tabHeader: { gap: spacing.gap, paddingLeft: spacing.screen },
-  title: { flex: 1, marginRight: spacing.sm },
+  title: { flex: 1, minWidth: 0, marginRight: spacing.sm },
 })

@@ -36,7 +36,7 @@ export function ColorRow({ label, value, onChange }: ColorRowProps) {
     <View style={styles.container}>
       <View style={styles.heading}>
         <AppText style={styles.label}>{label}</AppText>
-        <View style={{ width: FIELD_WIDTH * Math.max(1, fontScale) }}>
+        <View style={{ width: FIELD_WIDTH * Math.max(1, fontScale), flexShrink: 1 }}>
           <ParsedField
             aria-label={`${label} hex code`}
             value={value}

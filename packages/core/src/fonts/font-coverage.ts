@@ -14,8 +14,7 @@ export function buildCoverage(codePoints: readonly number[]): number[] {
   return boundaries
 }
 
-export function hasGlyph({ coverage }: FontFace, character: string): boolean {
-  const codePoint = character.codePointAt(0) ?? 0
+function isCovered(coverage: FontFace['coverage'], codePoint: number): boolean {
   let low = 0
   let high = coverage.length
   while (low < high) {
@@ -25,6 +24,23 @@ export function hasGlyph({ coverage }: FontFace, character: string): boolean {
   }
   // An odd number of boundaries lies at or below a covered code point.
   return low % 2 === 1
+}
+
+const glyphResultsByFace = new WeakMap<FontFace, Map<string, boolean>>()
+
+/** Memoized: subtitles repeat a few thousand characters at most. */
+export function hasGlyph(face: FontFace, character: string): boolean {
+  let results = glyphResultsByFace.get(face)
+  if (!results) {
+    results = new Map()
+    glyphResultsByFace.set(face, results)
+  }
+  let result = results.get(character)
+  if (result === undefined) {
+    result = isCovered(face.coverage, character.codePointAt(0) ?? 0)
+    results.set(character, result)
+  }
+  return result
 }
 
 /**

@@ -1,8 +1,7 @@
 import type { FrameSize } from '../media'
 import type { Cue, SubtitleDocument } from '../subtitles'
 import { EVENT_FORMAT_LINE, formatTime, STYLE_FORMAT_LINE } from './ass-syntax'
-import { insertBreakPoints } from './break-points'
-import { assignFonts, type CueLayout } from './font-runs'
+import { layOutEventText, type CueLayout } from './font-runs'
 import type { FontSet } from './font-set'
 import { createAssHeader, createSrtHeader, type ScriptStyle } from './script-header'
 import { convertSrtText } from './srt-markup'
@@ -78,7 +77,7 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
   ]
   const fontsSection =
     embeddedFontLines.length > 0 ? `\n[Fonts]\n${embeddedFontLines.join('\n')}\n` : ''
-  let hasDrawableCue: boolean | undefined
+  let drawableCueResult: boolean | undefined
 
   function getCueStyle({ assFields }: Cue): ScriptStyle {
     const namedStyle = assFields && stylesByName.get(assFields.style ?? '')
@@ -91,18 +90,22 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
     const cueStyle = getCueStyle(cue)
     const eventText = getEventText(cue)
     const canInsertTags = !TYPESET_TAG_PATTERN.test(eventText) && !fonts.hasUnreadableFont
-    const canWrap = canInsertTags && !POSITION_TAG_PATTERN.test(eventText)
     const context = {
       fonts,
       style: cueStyle,
       stylesByName,
       isJapanese: isJapanese || KANA_PATTERN.test(eventText),
       canInsertTags,
+      canWrap: canInsertTags && !POSITION_TAG_PATTERN.test(eventText),
     }
-    const text = canWrap ? insertBreakPoints(eventText, cueStyle.lineEms) : eventText
-    const layout = assignFonts(text, context)
+    const layout = layOutEventText(eventText, context)
     if (!cue.assFields || fonts.hasUnreadableFont) return layout
     return { ...layout, text: adjustSubstituteSizes(layout.text, context) }
+  }
+
+  function hasDrawableCue(): boolean {
+    drawableCueResult ??= document.cues.some((cue) => layOutText(cue).hasVisibleText)
+    return drawableCueResult
   }
 
   return {
@@ -121,8 +124,7 @@ export function createAssBuilder({ document, style, video, fonts }: AssBuilderOp
     layOutCue(cue) {
       const layout = layOutText(cue)
       if (layout.missingCharacters.length === 0) return layout
-      hasDrawableCue ??= document.cues.some((otherCue) => layOutText(otherCue).hasVisibleText)
-      if (hasDrawableCue && !layout.isUnreadable) return layout
+      if (!layout.isUnreadable && (layout.hasVisibleText || hasDrawableCue())) return layout
       // An unreadable cue keeps its characters, so that libass reports them and the job fails.
       return { ...layout, isUnreadable: true, text: getEventText(cue) }
     },

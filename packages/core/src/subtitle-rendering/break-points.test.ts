@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest'
+import { splitTokens } from './ass-syntax'
 import { insertBreakPoints } from './break-points'
 
 function showBreakPoints(text, lineEms) {
-  return insertBreakPoints(text, lineEms).replaceAll('{\\fscx0} {\\fscx}', '|')
+  return insertBreakPoints(splitTokens(text), lineEms)
+    .join('')
+    .replaceAll('{\\fscx0} {\\fscx}', '|')
 }
 
 test.each([

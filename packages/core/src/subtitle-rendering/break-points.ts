@@ -1,8 +1,8 @@
-import { isEscapeSequence, isOverrideBlock, splitTokens } from './ass-syntax'
+import { isEscapeSequence, isOverrideBlock } from './ass-syntax'
 import { classifyCharacter, type CharacterClass } from './character-classes'
 
-/** libass wraps only at a space, so a break point is a space of no width. */
-const BREAK_POINT = '{\\fscx0} {\\fscx}'
+/** libass wraps only at a space, so a break point is a space of no width. It counts as one block. */
+export const BREAK_POINT = '{\\fscx0} {\\fscx}'
 const NARROW_CHARACTER_EMS = 0.6
 
 function estimateWidth(character: CharacterClass): number {
@@ -15,8 +15,8 @@ function classifyToken(token: string): CharacterClass | null {
   return classifyCharacter(isEscapeSequence(token) ? token.slice(1) : token)
 }
 
-function breakWord(tokens: readonly string[], lineEms: number): string {
-  let text = ''
+function appendWord(result: string[], tokens: readonly string[], lineEms: number): void {
+  const wordStart = result.length
   let previous: CharacterClass | null = null
   let wordEms = 0
   let unbrokenEms = 0
@@ -27,7 +27,7 @@ function breakWord(tokens: readonly string[], lineEms: number): string {
       if (previous?.canEndLine && character.canStartLine) {
         const isNaturalBreak = previous.isWide || character.isWide || character.isLeadingVowel
         if (isNaturalBreak || unbrokenEms + width > lineEms) {
-          text += BREAK_POINT
+          result.push(BREAK_POINT)
           unbrokenEms = 0
         }
       }
@@ -35,31 +35,35 @@ function breakWord(tokens: readonly string[], lineEms: number): string {
       wordEms += width
       previous = character
     }
-    text += token
+    result.push(token)
   }
-  return wordEms > lineEms ? text : tokens.join('')
+  if (wordEms > lineEms) return
+  result.length = wordStart
+  for (const token of tokens) result.push(token)
 }
 
-function hasLongWord(text: string, lineEms: number): boolean {
+/** False when no word of ASS event text can need a break point. */
+export function hasLongWord(text: string, lineEms: number): boolean {
   // No character is estimated as wider than an em, so a word of `lineEms` characters fits.
   return text.length > lineEms && text.split(/ |\\N/).some((word) => word.length > lineEms)
 }
 
 /**
- * Adds break points to each word of ASS event text that is wider than `lineEms`. Chinese, Japanese
- * and Thai have no spaces between words, and would otherwise run off the frame.
+ * Adds break points to each word in `tokens` that is wider than `lineEms`. Chinese, Japanese and
+ * Thai have no spaces between words, and would otherwise run off the frame.
  */
-export function insertBreakPoints(text: string, lineEms: number): string {
-  if (!hasLongWord(text, lineEms)) return text
-  let result = ''
+export function insertBreakPoints(tokens: readonly string[], lineEms: number): string[] {
+  const result: string[] = []
   let wordTokens: string[] = []
-  for (const token of splitTokens(text)) {
+  for (const token of tokens) {
     if (token === ' ' || token === '\\N') {
-      result += breakWord(wordTokens, lineEms) + token
+      appendWord(result, wordTokens, lineEms)
+      result.push(token)
       wordTokens = []
     } else {
       wordTokens.push(token)
     }
   }
-  return result + breakWord(wordTokens, lineEms)
+  appendWord(result, wordTokens, lineEms)
+  return result
 }

@@ -1,5 +1,6 @@
 import { hasGlyph, type FontFace } from '../fonts'
 import { isEscapeSequence, isOverrideBlock, splitTokens } from './ass-syntax'
+import { hasLongWord, insertBreakPoints } from './break-points'
 import { classifyCharacter, type CharacterClass } from './character-classes'
 import type { FontSet } from './font-set'
 import { formatFontSize, type ScriptStyle } from './script-header'
@@ -16,6 +17,8 @@ interface FontRunContext {
   isJapanese: boolean
   /** False when the text has tags whose effect an inserted tag would undo. */
   canInsertTags: boolean
+  /** False when a long word must not get break points. */
+  canWrap: boolean
 }
 
 export interface CueLayout {
@@ -39,12 +42,17 @@ function continuesRun(character: CharacterClass, isRightToLeftRun: boolean): boo
   return character.isMark || character.isSpace || (isRightToLeftRun && !character.isLetter)
 }
 
-function assignFontsByCharacter(text: string, context: FontRunContext): CueLayout {
+function formatFontTags(face: FontFace, style: ScriptStyle): string {
+  if (face === style.face) return STYLE_FONT_TAGS
+  return `{\\fn${face.family}\\fs${formatFontSize(style.emSize, face)}}`
+}
+
+function assignFontsByCharacter(tokens: readonly string[], context: FontRunContext): CueLayout {
   const { fonts, style } = context
   const extraFaces = new Set<FontFace>()
   const fontNames: string[] = []
   const missingCharacters = new Set<string>()
-  let result = ''
+  const result: string[] = []
   let eventStyle = style
   let selectedFace = style.face
   let runFace = style.face
@@ -78,27 +86,24 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
   }
 
   function appendCharacter(token: string, face: FontFace): void {
-    if (face !== runFace && context.canInsertTags) {
-      result +=
-        face === style.face
-          ? STYLE_FONT_TAGS
-          : `{\\fn${face.family}\\fs${formatFontSize(style.emSize, face)}}`
+    if (face !== runFace) {
+      if (context.canInsertTags) result.push(formatFontTags(face, style))
+      extraFaces.add(face)
+      runFace = face
     }
-    if (face !== runFace) extraFaces.add(face)
-    runFace = face
-    result += token
+    result.push(token)
   }
 
-  for (const token of splitTokens(text)) {
+  for (const token of tokens) {
     if (isOverrideBlock(token)) {
       if (!context.canInsertTags) applyTags(token)
-      result += token
+      result.push(token)
       continue
     }
     const character = isDrawing || isEscapeSequence(token) ? null : classifyCharacter(token)
     if (!character || character.isInvisible) {
       hasVisibleText ||= isDrawing
-      result += token
+      result.push(token)
       continue
     }
     const face = findFace(token, character)
@@ -111,9 +116,9 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
       }
     } else if (fonts.hasUnreadableFont) {
       hasVisibleText = true
-      result += token
+      result.push(token)
     } else if (character.isSpace) {
-      result += ' '
+      result.push(' ')
     } else {
       missingCharacters.add(token)
       if (!character.isLetter) continue
@@ -126,7 +131,7 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
 
   return {
     style,
-    text: result,
+    text: result.join(''),
     extraFaces: [...extraFaces],
     fontNames,
     missingCharacters: [...missingCharacters],
@@ -136,16 +141,22 @@ function assignFontsByCharacter(text: string, context: FontRunContext): CueLayou
 }
 
 /**
- * Selects a font for each character of ASS event text that the style's font lacks. libass's own
- * fallback would draw Japanese in Chinese forms, and Arabic at two thirds of the size.
+ * Adds break points to ASS event text, and selects a font for each character that the style's font
+ * lacks. libass's own fallback would draw Japanese in Chinese forms, and Arabic at two thirds of
+ * the size.
  */
-export function assignFonts(text: string, context: FontRunContext): CueLayout {
-  const isPlain =
-    context.fonts.isFullyCovered(text, context.style.face) && !HAS_FONT_TAG_PATTERN.test(text)
-  if (!isPlain) return assignFontsByCharacter(text, context)
+export function layOutEventText(text: string, context: FontRunContext): CueLayout {
+  const { fonts, style, canWrap } = context
+  const wrappedTokens =
+    canWrap && hasLongWord(text, style.lineEms)
+      ? insertBreakPoints(splitTokens(text), style.lineEms)
+      : null
+  if (!fonts.isFullyCovered(text, style.face) || HAS_FONT_TAG_PATTERN.test(text)) {
+    return assignFontsByCharacter(wrappedTokens ?? splitTokens(text), context)
+  }
   return {
-    style: context.style,
-    text,
+    style,
+    text: wrappedTokens?.join('') ?? text,
     extraFaces: NONE,
     fontNames: NONE,
     missingCharacters: NONE,

@@ -84,3 +84,11 @@ test.each([
 
   expect(line).toBe(`Dialogue: 0,0:00:00.00,0:00:02.00,Default,,0,0,0,,${expectedText}`)
 })
+
+test('scales a Latin word that follows a break point for a missing font', async () => {
+  const text = `${'字'.repeat(60)}iPhone`
+
+  const [line] = await buildDialogueLines(createStyledAss(text, { fontName: 'Arial' }))
+
+  expect(line).toMatch(/\{\\fscx\}\{[^}]*\\fs64\.11\}iPhone$/)
+})

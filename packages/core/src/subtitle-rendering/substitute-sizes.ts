@@ -1,11 +1,16 @@
+import { BREAK_POINT } from './break-points'
 import { hasWideCharacter } from './character-classes'
 import type { FontSet } from './font-set'
 import { formatFontSize, type ScriptStyle } from './script-header'
 
 /** `FontFace.sizeFactor` of Arial, which players use in place of a missing font. */
 const ARIAL_SIZE_FACTOR = 1.117
-/** The override blocks before a run of text, and that text. */
-const RUN_PATTERN = /((?:\{[^}]*\})*)((?:\\\{|[^{])*)/g
+const BREAK_POINT_SOURCE = BREAK_POINT.replace(/[\\{}]/g, '\\$&')
+/** The override blocks before a run of text, and that text. A break point does not end a run. */
+const RUN_PATTERN = new RegExp(
+  String.raw`((?:(?!${BREAK_POINT_SOURCE})\{[^}]*\})*)((?:\\\{|[^{]|${BREAK_POINT_SOURCE})*)`,
+  'g',
+)
 /** \fn, \r, and \fs with an absolute size or none. A relative size needs no change. */
 const FONT_TAG_PATTERN = /\\(fn|r)([^\\}]*)|\\fs(?![a-z+-])\s*([\d.]*)/g
 

@@ -11,6 +11,7 @@ import {
   removeCorrection,
   replaceLines,
   reviseSubtitle,
+  subtractHours,
   type LineReplacement,
   type SubtitleCorrection,
   type SubtitleDocument,
@@ -48,6 +49,7 @@ interface BurnDraftState extends BurnDraft {
     replacements: readonly LineReplacement[],
     findError?: (result: SubtitleDocument) => SubtitleProblem | undefined,
   ): Promise<SubtitleProblem | undefined>
+  subtractHours(hours: number): Promise<void>
   undoCorrection(correction: SubtitleCorrection): Promise<void>
   undoAllCorrections(): Promise<void>
   setEncoding(encoding: string): Promise<void>
@@ -185,6 +187,9 @@ export function createBurnDraftStore(
         })
         return error
       },
+
+      subtractHours: (hours) =>
+        reviseDocument((document, options) => subtractHours(document, hours, options)),
 
       undoCorrection: (correction) =>
         reviseDocument((document, options) =>

@@ -1,4 +1,4 @@
-import { createScheduler } from '../subtitles/scheduler'
+import { createScheduler } from '../subtitles'
 
 const FONT_NAME_PREFIX = 'fontname:'
 /** Each character holds six bits, as in uuencoding, counted from "!". */

@@ -1,7 +1,11 @@
 import { SUBSTITUTE_FONT_FAMILY } from '../fonts'
 import type { MediaInput } from '../media'
-import type { Cue, SubtitleDocument, SubtitleProblem } from '../subtitles'
-import { createScheduler } from '../subtitles/scheduler'
+import {
+  createScheduler,
+  getTextLines,
+  type SubtitleDocument,
+  type SubtitleProblem,
+} from '../subtitles'
 import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import { normalizeFontName } from './ass-syntax'
 import type { CueLayout } from './font-runs'
@@ -19,18 +23,17 @@ interface FontCheckOptions extends FontSources {
   signal?: AbortSignal
 }
 
-function getCueLocation(cue: Cue) {
-  return { cueIndex: cue.cueIndex, sourceLines: cue.textLines }
-}
-
-function createGlyphProblem(cue: Cue, { missingCharacters, isUnreadable }: CueLayout) {
+function createGlyphProblem(
+  location: ProblemLocation,
+  { missingCharacters, isUnreadable }: CueLayout,
+) {
   const quoted = missingCharacters
     .slice(0, MAX_QUOTED_CHARACTER_COUNT)
     .map((character) => `“${character}”`)
     .join(', ')
   const pronoun = missingCharacters.length > 1 ? 'them' : 'it'
   const otherCount = missingCharacters.length - MAX_QUOTED_CHARACTER_COUNT
-  return createLineProblem(getCueLocation(cue), missingCharacters, {
+  return createLineProblem(location, missingCharacters, {
     code: 'missing_glyph',
     severity: isUnreadable ? 'error' : 'warning',
     explanation: isUnreadable
@@ -72,8 +75,9 @@ export async function findFontProblems(
     if (sourceLine) checkFont(fields.Fontname, { cueIndex: null, sourceLines: [sourceLine] })
     if (builder.isPlainCue(cue)) return
     const layout = builder.layOutCue(cue)
-    for (const name of layout.fontNames) checkFont(name, getCueLocation(cue))
-    if (layout.missingCharacters.length > 0) problems.push(createGlyphProblem(cue, layout))
+    const location = { cueIndex: cue.cueIndex, sourceLines: getTextLines(document.lines, cue) }
+    for (const name of layout.fontNames) checkFont(name, location)
+    if (layout.missingCharacters.length > 0) problems.push(createGlyphProblem(location, layout))
   })
   return problems.sort((first, second) => first.lineNumber - second.lineNumber)
 }

@@ -1,6 +1,5 @@
 import type { FrameSize, MediaInput } from '../media'
-import { isInsideVideo } from '../subtitles'
-import { createScheduler } from '../subtitles/scheduler'
+import { createScheduler, getTextLines, isInsideVideo, type SubtitleDocument } from '../subtitles'
 import { createAssBuilder, CUE_LOOP_OPTIONS } from './ass-builder'
 import type { ScriptStyle } from './script-header'
 import { getSourceMapUri, type SourceMapEntry } from './source-map'
@@ -14,6 +13,7 @@ import {
 } from './supplied-fonts'
 
 interface TrackOptions extends FontSources {
+  document: SubtitleDocument
   video: MediaInput
   /** Null for ASS. */
   style: SubtitleStyle | null
@@ -23,14 +23,15 @@ interface TrackOptions extends FontSources {
   directoryUri: string
 }
 
-function createEntry(
+function serializeEntry(
   scriptLineNumber: number,
   { fields }: ScriptStyle,
   cueIndex: SourceMapEntry['cueIndex'],
   sourceLines: SourceMapEntry['sourceLines'],
-): SourceMapEntry {
+): string {
   const { Name: styleName, Fontname: fontName } = fields
-  return { scriptLineNumber, cueIndex, styleName, fontName, sourceLines }
+  const entry: SourceMapEntry = { scriptLineNumber, cueIndex, styleName, fontName, sourceLines }
+  return JSON.stringify(entry)
 }
 
 /**
@@ -52,9 +53,10 @@ export async function prepareSubtitleTrack(
   })
 
   const dialogueLines: string[] = []
+  // Each entry is serialized at once, so that no long step is left for the end.
   const entries = builder.styles.flatMap((scriptStyle, index) =>
     scriptStyle.sourceLine
-      ? createEntry(builder.firstStyleLineNumber + index, scriptStyle, null, [
+      ? serializeEntry(builder.firstStyleLineNumber + index, scriptStyle, null, [
           scriptStyle.sourceLine,
         ])
       : [],
@@ -65,14 +67,15 @@ export async function prepareSubtitleTrack(
     const layout = builder.layOutCue(cue)
     const lineNumber = builder.firstDialogueLineNumber + dialogueLines.length
     dialogueLines.push(builder.formatDialogue(cue, layout, offsetMs))
-    entries.push(createEntry(lineNumber, layout.style, cue.cueIndex, cue.textLines))
+    const sourceLines = getTextLines(document.lines, cue)
+    entries.push(serializeEntry(lineNumber, layout.style, cue.cueIndex, sourceLines))
     usedFamilies.add(layout.style.face.family)
     for (const face of layout.extraFaces) usedFamilies.add(face.family)
   })
 
   const track = getTrackInDirectory(directoryUri)
   await fileStore.write(track.assUri, builder.formatScript(dialogueLines))
-  await fileStore.write(getSourceMapUri(track), JSON.stringify(entries))
+  await fileStore.write(getSourceMapUri(track), `[${entries.join(',')}]`)
   await prepareFontsDirectory(services, options, track.fontsDirectoryUri)
   for (const font of importedFonts.filter(({ family }) => usedFamilies.has(family))) {
     await fileStore.copy(font.fileUri, `${track.fontsDirectoryUri}/${font.id}.ttf`)

@@ -9,15 +9,14 @@ import {
 
 export const SAMPLE_FRAME_SIZE = { width: 1280, height: 720 }
 
-const SAMPLE_LINE = { lineNumber: 1, text: 'We reached the pass at sunset.' }
 export const SAMPLE_CUE: Cue = {
   cueIndex: 1,
   lineNumber: 1,
-  timingLine: SAMPLE_LINE,
+  lineOffset: 0,
+  lastLineNumber: 1,
   startMs: 0,
   endMs: 2000,
-  text: SAMPLE_LINE.text,
-  textLines: [SAMPLE_LINE],
+  text: 'We reached the pass at sunset.',
   assFields: null,
 }
 export const SAMPLE_SUBTITLES: SubtitleContent = { cues: [SAMPLE_CUE], assHeader: null }

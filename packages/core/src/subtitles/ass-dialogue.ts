@@ -1,4 +1,5 @@
 import { formatCount } from '../formatting'
+import type { LineList } from './line-list'
 import type { Fault } from './problem-list'
 import type { Cue, SourceLine } from './subtitle-document'
 import {
@@ -12,10 +13,13 @@ import {
 import { createEndBeforeStartFault, diagnoseTimeRange, parseTimestamp } from './timestamp'
 
 interface DialogueContext {
+  lines: LineList
   /** Lower-case names from the Format line. Includes `start`, `end` and `text`. */
   fieldNames: readonly string[]
   /** Null when the styles are unusable, which is reported once for the file. */
   styleNames: ReadonlySet<string> | null
+  /** One object for each combination of values, which most cues have in common. */
+  sharedFields: Map<string, Cue['assFields']>
 }
 
 const MARGIN_FIELD_NAMES = ['marginl', 'marginr', 'marginv']
@@ -33,7 +37,7 @@ export function normalizeStyleName(name: string): string {
 export function parseDialogue(
   line: SourceLine,
   cueIndex: number,
-  { fieldNames, styleNames }: DialogueContext,
+  { lines, fieldNames, styleNames, sharedFields }: DialogueContext,
 ): Cue | Fault {
   const values = splitFields(line.text, fieldNames)
   if (values.length < fieldNames.length) {
@@ -74,16 +78,18 @@ export function parseDialogue(
     return diagnoseStyle(line, getSpan('style'), styleNames)
   }
   assFields.style = styleName
+  const fieldsKey = Object.values(assFields).join(',')
+  if (!sharedFields.has(fieldsKey)) sharedFields.set(fieldsKey, assFields)
 
   return {
     cueIndex,
     lineNumber: line.lineNumber,
-    timingLine: line,
+    lineOffset: lines.getOffset(line),
+    lastLineNumber: line.lineNumber,
     startMs,
     endMs,
     text: values[fieldNames.indexOf('text')]?.trimEnd() ?? '',
-    textLines: [line],
-    assFields,
+    assFields: sharedFields.get(fieldsKey) ?? assFields,
   }
 }
 

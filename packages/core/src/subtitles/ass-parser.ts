@@ -1,6 +1,7 @@
 import { formatCount } from '../formatting'
 import { normalizeStyleName, parseDialogue } from './ass-dialogue'
 import { checkRequiredSections, splitSections, type AssSection } from './ass-sections'
+import type { LineList } from './line-list'
 import type { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
 import type { AssStyle, Cue, ParsedCues, SourceLine } from './subtitle-document'
@@ -14,7 +15,7 @@ const STANDARD_EVENT_FORMAT =
 const IGNORED_EVENT_KEYS = ['format', 'comment', 'picture', 'sound', 'movie', 'command']
 
 export async function parseAss(
-  lines: readonly SourceLine[],
+  lines: LineList,
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<ParsedCues> {
@@ -70,10 +71,11 @@ export async function parseAss(
       continue
     }
 
+    const context = { lines, fieldNames, styleNames, sharedFields: new Map() }
     await scheduler.forEach(dialogueEntries, { endProgress: 0.8 }, ({ line, key }) => {
       if (key !== 'dialogue') return reportStrayLine(line, 'Dialogue', problemList)
       cueCount += 1
-      const result = parseDialogue(line, cueCount, { fieldNames, styleNames })
+      const result = parseDialogue(line, cueCount, context)
       if ('code' in result) problemList.add(line, cueCount, result)
       else cues.push(result)
     })

@@ -1,3 +1,4 @@
+import type { LineList } from './line-list'
 import type { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
 import type { SourceLine } from './subtitle-document'
@@ -26,13 +27,10 @@ const ATTACHMENT_SECTION_NAMES = ['fonts', 'graphics']
 const HEADING = /^\s*\[([^\]]*)\]\s*$/
 const KEY = /^\s*([a-z]+)\s*:/i
 
-export async function splitSections(
-  lines: readonly SourceLine[],
-  scheduler: Scheduler,
-): Promise<AssSection[]> {
+export async function splitSections(lines: LineList, scheduler: Scheduler): Promise<AssSection[]> {
   let section: AssSection = { name: '', heading: null, entries: [] }
   const sections = [section]
-  await scheduler.forEach(lines, { endProgress: 0.35 }, (line) => {
+  await lines.forEach(scheduler, { endProgress: 0.35 }, (line) => {
     const name = getSectionName(line.text, section.name)
     if (name !== null) {
       section = { name, heading: line, entries: [] }
@@ -59,7 +57,7 @@ function getSectionName(text: string, currentSectionName: string): string | null
 /** Reports the required sections that are absent. Returns whether all are present. */
 export function checkRequiredSections(
   sections: readonly AssSection[],
-  lines: readonly SourceLine[],
+  lines: LineList,
   problemList: ProblemList,
 ): boolean {
   const ssaHeading = sections.find(({ name }) => name === 'v4 styles')?.heading
@@ -90,9 +88,9 @@ export function checkRequiredSections(
   }
 
   const headings = missingSections.map(({ heading }) => heading).join(' section and no ')
-  const [firstLine] = lines
+  const firstLine = lines.getFirstLine()
   const lacksOnlyScriptInfo = missingSections.length === 1 && firstMissing.name === 'script info'
-  problemList.addForFile(lines, {
+  problemList.addForFile(firstLine, {
     code: 'bad_section',
     explanation: lacksOnlyScriptInfo
       ? 'An ASS file must start with a [Script Info] heading.'

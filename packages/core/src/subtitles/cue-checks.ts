@@ -1,6 +1,7 @@
+import { getTextLines, getTimingLine } from './cue-lines'
 import type { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
-import type { Cue } from './subtitle-document'
+import type { Cue, CuesWithLines, SourceLine } from './subtitle-document'
 import type { TextRange } from './subtitle-problem'
 import { formatInterval, parseTimestamp } from './timestamp'
 
@@ -13,9 +14,9 @@ export function isDrawn(cue: Cue): boolean {
 }
 
 /** Finds where `timeMs` is written in the cue's timing line. */
-export function findTimeRanges(cue: Cue, timeMs: number): TextRange[] {
+export function findTimeRanges(cue: Cue, timingLine: SourceLine, timeMs: number): TextRange[] {
   const format = cue.assFields ? 'ass' : 'srt'
-  for (const match of cue.timingLine.text.matchAll(TIMESTAMP)) {
+  for (const match of timingLine.text.matchAll(TIMESTAMP)) {
     if (parseTimestamp(match[0], format) === timeMs) {
       return [{ start: match.index, end: match.index + match[0].length }]
     }
@@ -31,7 +32,7 @@ function getPositionKey({ assFields, text }: Cue): string | null {
 }
 
 export async function checkOverlaps(
-  cues: readonly Cue[],
+  { cues, lines }: CuesWithLines,
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<void> {
@@ -45,25 +46,26 @@ export async function checkOverlaps(
     if (!earlierCue || earlierCue.endMs <= cue.startMs) return
 
     const overlap = formatInterval(Math.min(earlierCue.endMs, cue.endMs) - cue.startMs)
-    problemList.add(cue.timingLine, cue.cueIndex, {
+    const timingLine = getTimingLine(lines, cue)
+    problemList.add(timingLine, cue.cueIndex, {
       code: 'overlap_warning',
       severity: 'warning',
       explanation: `It overlaps cue ${earlierCue.cueIndex} by ${overlap}. Both will show.`,
-      ranges: findTimeRanges(cue, cue.startMs),
+      ranges: findTimeRanges(cue, timingLine, cue.startMs),
     })
   })
 }
 
 /** Reports each cue that holds U+FFFD, the mark of a character lost in decoding. */
 export async function checkLostCharacters(
-  cues: readonly Cue[],
+  { cues, lines }: CuesWithLines,
   isLossyDecode: boolean,
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<void> {
   await scheduler.forEach(cues, { endProgress: 1 }, (cue) => {
     if (!cue.text.includes('\uFFFD')) return
-    for (const line of cue.textLines) {
+    for (const line of getTextLines(lines, cue)) {
       const ranges = findLostCharacterRanges(line.text)
       if (ranges.length === 0) continue
       problemList.add(line, cue.cueIndex, {

@@ -4,8 +4,9 @@ import { analyse } from 'chardet'
 import { UserFacingError } from '../errors'
 import { formatCount } from '../formatting'
 import { getEncodingSample } from './encoding-sample'
+import { LineList, PAGE_LINE_COUNT } from './line-list'
 import type { Scheduler } from './scheduler'
-import type { SourceLine, SubtitleSource } from './subtitle-document'
+import type { SubtitleSource } from './subtitle-document'
 
 export const UNKNOWN_ENCODING = 'unknown'
 
@@ -34,7 +35,7 @@ export async function decodeSubtitle(
     if (candidate.startsWith('utf-16') && hasAsciiSyntax(bytes)) continue
     const lines = await decodeLines(bytes, candidate, { fatal: true }, scheduler)
     // Half of all short legacy files are valid UTF-16, but none then has a line break.
-    if (lines && (lines.length > 1 || candidate === 'utf-8')) {
+    if (lines && (lines.getOriginalText(2) !== undefined || candidate === 'utf-8')) {
       return { name, bytes, encoding: candidate, isLossy: false, lines }
     }
   }
@@ -44,7 +45,7 @@ export async function decodeSubtitle(
     bytes,
     encoding: encoding && lines ? encoding : UNKNOWN_ENCODING,
     isLossy: true,
-    lines: lines ?? [],
+    lines: lines ?? new LineList([]),
   }
 }
 
@@ -75,12 +76,13 @@ async function decodeLines(
   encoding: string,
   { fatal }: { fatal: boolean },
   scheduler: Scheduler,
-): Promise<SourceLine[] | null> {
+): Promise<LineList | null> {
   const allowsNul = !fatal && hasAsciiSyntax(bytes)
   const decoder = new TextDecoder(encoding, { fatal })
   const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_SIZE_BYTES))
   const chunkStarts = Array.from({ length: chunkCount }, (_, index) => index * CHUNK_SIZE_BYTES)
-  const lines: SourceLine[] = []
+  const pages: string[] = []
+  const pageTexts: string[] = []
   let unfinishedLine = ''
   let heldBackText = ''
   let isRejected = false
@@ -107,11 +109,14 @@ async function decodeLines(
     const texts = text.slice(0, text.length - heldBackText.length).split(LINE_BREAK)
     texts[0] = unfinishedLine + texts[0]
     unfinishedLine = isLast ? '' : (texts.pop() ?? '')
-    for (const lineText of texts) lines.push({ lineNumber: lines.length + 1, text: lineText })
-    if (lines.length > MAX_LINE_COUNT) {
+    for (const lineText of texts) {
+      if (pageTexts.length === PAGE_LINE_COUNT) pages.push(pageTexts.splice(0).join('\n'))
+      pageTexts.push(lineText)
+    }
+    if (pages.length * PAGE_LINE_COUNT + pageTexts.length > MAX_LINE_COUNT) {
       const limit = formatCount(MAX_LINE_COUNT, 'line')
       throw new UserFacingError(`This file is too long. Subtitle files can have up to ${limit}.`)
     }
   })
-  return isRejected ? null : lines
+  return isRejected ? null : new LineList([...pages, pageTexts.join('\n')])
 }

@@ -71,7 +71,7 @@ export function formatEncoding(encoding: string): string {
 
 /** False for UTF-16 and binary files, which hold NUL bytes that no listed encoding explains. */
 export function canChooseEncoding({ source }: SubtitleDocument): boolean {
-  return source.lines.length > 0 && !source.encoding.startsWith('utf-16')
+  return source.lines.getOriginalText(1) !== undefined && !source.encoding.startsWith('utf-16')
 }
 
 /** Lists the common encodings: the current one first, then the likeliest. */

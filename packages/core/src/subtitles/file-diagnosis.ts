@@ -1,7 +1,8 @@
 import { findLostCharacterRanges } from './cue-checks'
+import type { LineList } from './line-list'
 import type { Fault, ProblemList } from './problem-list'
 import { isTimingLine } from './srt-timing-line'
-import type { SourceLine, SubtitleFormat, SubtitleSource } from './subtitle-document'
+import type { SubtitleFormat, SubtitleSource } from './subtitle-document'
 
 const ASS_LINE = /^\s*(?:\[(?:script info|v4\+? styles|events)\]|dialogue:[^,]*,\d+:\d\d:)/i
 
@@ -15,8 +16,8 @@ const OTHER_FORMATS = [
 ]
 
 /** The content decides. The extension counts only when no line is recognisable. */
-export function detectFormat(name: string, lines: readonly SourceLine[]): SubtitleFormat {
-  for (const { text } of lines.slice(0, 1000)) {
+export function detectFormat(name: string, lines: LineList): SubtitleFormat {
+  for (const { text } of lines.getRange(1, 1000)) {
     if (ASS_LINE.test(text)) return 'ass'
     if (isTimingLine(text)) return 'srt'
   }
@@ -24,7 +25,7 @@ export function detectFormat(name: string, lines: readonly SourceLine[]): Subtit
 }
 
 /** Returns the fault of a text file that is empty, or in a format other than SRT and ASS. */
-export function findContentFault(lines: readonly SourceLine[]): Fault | null {
+export function findContentFault(lines: LineList): Fault | null {
   const firstText = lines.find(({ text }) => text.trim() !== '')?.text.trim()
   if (firstText === undefined) return { code: 'empty_text', explanation: 'This file is empty.' }
   const otherFormat = OTHER_FORMATS.find(({ pattern }) => pattern.test(firstText))
@@ -49,7 +50,7 @@ export function reportUndecodableFile({ bytes, lines }: SubtitleSource, problemL
     return
   }
   const isArchive = /^(?:PK|Rar!|7z)/.test(String.fromCharCode(...bytes.subarray(0, 4)))
-  problemList.addForFile([], {
+  problemList.addForFile(undefined, {
     code: 'bad_encoding',
     explanation: isArchive
       ? 'This is an archive or a document, not a text file. Pick the .srt or .ass file itself.'

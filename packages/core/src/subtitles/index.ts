@@ -1,3 +1,4 @@
+export * from './cue-lines'
 export * from './cue-text'
 export * from './encoding-choices'
 export {
@@ -8,12 +9,7 @@ export {
   type SubtitleCorrection,
 } from './line-edits'
 export * from './load-subtitle'
+export { createScheduler } from './scheduler'
 export * from './subtitle-document'
 export * from './subtitle-problem'
-export {
-  findTimelineStartHours,
-  hasVisibleCue,
-  isInsideVideo,
-  isVisibleCue,
-  subtractHours,
-} from './video-range'
+export { findTimelineStartHours, hasVisibleCue, isInsideVideo, isVisibleCue } from './video-range'

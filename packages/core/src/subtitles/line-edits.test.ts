@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 import {
   createReplacements,
   fixAllProblems,
+  getTextLines,
   listCorrections,
   removeCorrection,
   replaceLines,
@@ -14,7 +15,7 @@ const VALID_SRT = createSrt(['One', 'Two', 'Three'])
 const SRT_WITHOUT_NUMBERS = VALID_SRT.replace(/^\d\n/gm, '')
 
 function editFirstCue(document, text) {
-  const replacements = createReplacements(document.cues[0].textLines, text)
+  const replacements = createReplacements(getTextLines(document.lines, document.cues[0]), text)
   return replaceLines(document, replacements)
 }
 
@@ -46,7 +47,7 @@ test('an edit back to the original text leaves no correction', async () => {
 
 test('an edit applies to a corrected line although the file was validated again meanwhile', async () => {
   const document = await editFirstCue(await parseSubtitleText(VALID_SRT), 'Uno')
-  const replacements = createReplacements(document.cues[0].textLines, 'Eins')
+  const replacements = createReplacements(getTextLines(document.lines, document.cues[0]), 'Eins')
 
   const result = await replaceLines(await reviseSubtitle(document, document.edits), replacements)
 
@@ -59,4 +60,33 @@ test('the removal of an empty cue is one correction', async () => {
   expect(listCorrections(document)).toMatchObject([
     { originalLines: [{ lineNumber: 5 }, { lineNumber: 6 }], correctedLines: [] },
   ])
+})
+
+test('a cue that an edit inserted can itself be edited', async () => {
+  const insertedText = 'One\n\n2\n00:00:01,000 --> 00:00:01,000\nInserted'
+  const document = await editFirstCue(await parseSubtitleText(VALID_SRT), insertedText)
+  const replacements = createReplacements(getTextLines(document.lines, document.cues[1]), 'Edited')
+
+  const { cues } = await replaceLines(document, replacements)
+
+  expect(cues.map(({ text }) => text)).toEqual(['One', 'Edited', 'Two', 'Three'])
+})
+
+test('an edit of a line that was replaced meanwhile has no effect', async () => {
+  const document = await parseSubtitleText(VALID_SRT)
+  const replacements = createReplacements(getTextLines(document.lines, document.cues[0]), 'Eins')
+
+  const { cues } = await replaceLines(await editFirstCue(document, 'Uno'), replacements)
+
+  expect(cues[0].text).toBe('Uno')
+})
+
+test('an edit in a long file changes only its own line', async () => {
+  const text = createSrt(Array.from({ length: 100 }, (_, index) => `Text ${index}.`))
+  const document = await parseSubtitleText(text)
+  const replacements = createReplacements(getTextLines(document.lines, document.cues[48]), 'Edited')
+
+  const result = await replaceLines(document, replacements)
+
+  expect(serializeSubtitle(result)).toBe(text.replace('Text 48.', 'Edited'))
 })

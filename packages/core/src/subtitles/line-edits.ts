@@ -9,40 +9,22 @@ export interface SubtitleCorrection {
   correctedLines: SourceLine[]
 }
 
-export async function applyLineEdits(
-  originalLines: readonly SourceLine[],
-  edits: LineEdits,
-  scheduler: Scheduler,
-): Promise<readonly SourceLine[]> {
-  if (edits.size === 0) return originalLines
-  const lines: SourceLine[] = []
-  await scheduler.forEach(originalLines, { endProgress: 0.15 }, (line) => {
-    lines.push(...(edits.get(line.lineNumber) ?? [line]))
-  })
-  return lines
-}
-
 /** Returns the document's edits with `replacements` added. For one line, the first one wins. */
 export async function addReplacements(
   document: SubtitleDocument,
   replacements: readonly LineReplacement[],
   scheduler: Scheduler,
 ): Promise<LineEdits> {
-  const textsByLine = new Map<SourceLine, readonly string[]>()
-  const changedLines = new Map<number, SourceLine[]>()
-  await scheduler.forEach(replacements, { endProgress: 0.02 }, ({ line, texts }) => {
-    if (!textsByLine.has(line)) textsByLine.set(line, texts)
-    changedLines.set(line.lineNumber, [])
-  })
-  await scheduler.forEach(document.lines, { endProgress: 0.08 }, (line) => {
-    const { lineNumber } = line
-    const newLines = textsByLine.get(line)?.map((text) => ({ lineNumber, text }))
-    changedLines.get(lineNumber)?.push(...(newLines ?? [line]))
-  })
-
   const edits = new Map(document.edits)
-  await scheduler.forEach([...changedLines], { endProgress: 0.1 }, ([lineNumber, lines]) => {
-    const originalText = document.source.lines[lineNumber - 1]?.text
+  await scheduler.forEach(replacements, { endProgress: 0.1 }, ({ line, texts }) => {
+    const { lineNumber } = line
+    const originalText = document.lines.getOriginalText(lineNumber)
+    // An edited line keeps its identity until it is replaced. An original line is known by its text.
+    const currentLines = edits.get(lineNumber) ?? (line.text === originalText ? [line] : [])
+    const offset = currentLines.indexOf(line)
+    if (offset < 0) return
+    const lines = [...currentLines]
+    lines.splice(offset, 1, ...texts.map((text) => ({ lineNumber, text })))
     if (lines.length === 1 && lines[0]?.text === originalText) edits.delete(lineNumber)
     else edits.set(lineNumber, lines)
   })
@@ -71,19 +53,22 @@ export function removeCorrection(
 /** Lists the edits in line order. An SRT cue spans lines, so adjacent SRT edits are one item. */
 export function listCorrections({ source, edits, format }: SubtitleDocument): SubtitleCorrection[] {
   const corrections: SubtitleCorrection[] = []
-  for (const [lineNumber, lines] of [...edits].sort((first, second) => first[0] - second[0])) {
-    let correction = corrections.at(-1)
-    if (!correction || format === 'ass' || !edits.has(lineNumber - 1)) {
-      correction = { lineNumber, originalLines: [], correctedLines: [] }
+  let correction: SubtitleCorrection | undefined
+  for (const lineNumber of Uint32Array.from(edits.keys()).sort()) {
+    const originalLines = source.lines.getRange(lineNumber)
+    const correctedLines = edits.get(lineNumber) ?? []
+    if (correction && format === 'srt' && edits.has(lineNumber - 1)) {
+      correction.originalLines.push(...originalLines)
+      correction.correctedLines.push(...correctedLines)
+    } else {
+      correction = { lineNumber, originalLines, correctedLines: correctedLines.slice() }
       corrections.push(correction)
     }
-    correction.originalLines.push(...source.lines.slice(lineNumber - 1, lineNumber))
-    correction.correctedLines.push(...lines)
   }
   return corrections
 }
 
 /** Returns the text of the corrected file. */
 export function serializeSubtitle(document: SubtitleDocument): string {
-  return document.lines.map(({ text }) => text).join('\n')
+  return document.lines.getText()
 }

@@ -131,7 +131,7 @@ describe('a long file', () => {
   test('keeps characters and line breaks that span two chunks', async () => {
     const { lines, cues } = await parseSubtitleText(LONG_SRT)
 
-    expect(lines).toHaveLength(20_000)
+    expect(lines.getRange(1, 30_000)).toHaveLength(20_000)
     expect(new Set(cues.map(({ text }) => text))).toEqual(new Set(['Überall 你好']))
   })
 

@@ -1,6 +1,7 @@
 import { UserFacingError } from '../errors'
 import { formatFileSize } from '../formatting'
 import type { PickedFile, Services } from '../services'
+import { getTimingLine } from './cue-lines'
 import { decodeSubtitle } from './decode-subtitle'
 import { addReplacements } from './line-edits'
 import { createScheduler, type SchedulerOptions } from './scheduler'
@@ -12,6 +13,7 @@ import type {
   VideoTiming,
 } from './subtitle-document'
 import { validateSubtitle } from './validate-subtitle'
+import { subtractLineHours } from './video-range'
 
 const MAX_SUBTITLE_SIZE_BYTES = 64_000_000
 /** A fix can uncover another fault on its line. No line has more than this many. */
@@ -89,6 +91,21 @@ export async function fixAllProblems(
   return result
 }
 
+/** Moves each cue `hours` earlier, as corrections. */
+export async function subtractHours(
+  document: SubtitleDocument,
+  hours: number,
+  options: ValidationOptions = {},
+): Promise<SubtitleDocument> {
+  const scheduler = createScheduler(options)
+  const replacements: LineReplacement[] = []
+  await scheduler.forEach(document.cues, { endProgress: 0.05 }, (cue) => {
+    replacements.push(subtractLineHours(getTimingLine(document.lines, cue), hours))
+  })
+  const edits = await addReplacements(document, replacements, scheduler)
+  return validateSubtitle(document.source, edits, options, scheduler)
+}
+
 /** Decodes the file again. Edits stay on the lines that read the same in both encodings. */
 export async function changeEncoding(
   { source: previousSource, edits }: SubtitleDocument,
@@ -99,7 +116,7 @@ export async function changeEncoding(
   const source = await decodeSubtitle(previousSource, encoding, scheduler)
   const keptEdits = [...edits].filter(
     ([lineNumber]) =>
-      source.lines[lineNumber - 1]?.text === previousSource.lines[lineNumber - 1]?.text,
+      source.lines.getOriginalText(lineNumber) === previousSource.lines.getOriginalText(lineNumber),
   )
   return validateSubtitle(source, new Map(keptEdits), options, scheduler)
 }

@@ -33,7 +33,7 @@ export class ProblemList {
   }
 
   /** Adds a fault that belongs to no line. It is reported on line 1, with nothing marked. */
-  addForFile(lines: readonly SourceLine[], fault: Fault): void {
-    this.add({ lineNumber: 1, text: lines[0]?.text ?? '' }, null, { ...fault, ranges: [] })
+  addForFile(firstLine: SourceLine | undefined, fault: Fault): void {
+    this.add({ lineNumber: 1, text: firstLine?.text ?? '' }, null, { ...fault, ranges: [] })
   }
 }

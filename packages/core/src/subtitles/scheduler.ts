@@ -7,7 +7,7 @@ export interface SchedulerOptions {
   signal?: AbortSignal
 }
 
-interface LoopOptions {
+export interface LoopOptions {
   /** The overall progress once this loop has ended. */
   endProgress: number
   /** The number of items between two reads of the clock. */

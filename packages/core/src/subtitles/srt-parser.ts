@@ -1,6 +1,8 @@
+import type { LineList } from './line-list'
 import type { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
 import {
+  isBlankLine,
   isTimingLine,
   maskInvisibleCharacters,
   parseTimingLine,
@@ -31,7 +33,7 @@ const DAMAGED_NUMBER_LINE = /^\s*\D?\d+\D?\s*$/
 const NON_ASCII_OR_CONTROL = /[^ -~]/
 
 export async function parseSrt(
-  lines: readonly SourceLine[],
+  lines: LineList,
   problemList: ProblemList,
   scheduler: Scheduler,
 ): Promise<ParsedCues> {
@@ -39,7 +41,7 @@ export async function parseSrt(
   let cueCount = 0
   const preambleLines = await forEachBlock(lines, scheduler, (block) => {
     cueCount += 1
-    const cue = parseBlock(block, cueCount, problemList)
+    const cue = parseBlock(block, cueCount, lines, problemList)
     if (cue) cues.push(cue)
   })
 
@@ -55,8 +57,8 @@ export async function parseSrt(
 
 /** Returns null for a blank line. */
 function createToken(line: SourceLine, followsBlankLine: boolean): Token | null {
+  if (isBlankLine(line.text)) return null
   const text = NON_ASCII_OR_CONTROL.test(line.text) ? maskInvisibleCharacters(line.text) : line.text
-  if (text.trim() === '') return null
   const kind = NUMBER_LINE.test(text) ? 'number' : isTimingLine(text) ? 'timing' : 'text'
   return { line, text, kind, followsBlankLine }
 }
@@ -66,7 +68,7 @@ function createToken(line: SourceLine, followsBlankLine: boolean): Token | null 
  * cannot delimit cues: files omit them, double them and put them inside cues.
  */
 async function forEachBlock(
-  lines: readonly SourceLine[],
+  lines: LineList,
   scheduler: Scheduler,
   onBlock: (block: Block) => void,
 ): Promise<SourceLine[]> {
@@ -91,7 +93,7 @@ async function forEachBlock(
       (block.index?.kind === 'number' ? Number(block.index.text) : expectedNumber) + 1
   }
 
-  await scheduler.forEach(lines, { endProgress: 0.8 }, (line) => {
+  await lines.forEach(scheduler, { endProgress: 0.8 }, (line) => {
     const token = createToken(line, followsBlankLine)
     followsBlankLine = token === null
     if (token) lookahead.push(token)
@@ -135,7 +137,12 @@ function startBlock(
   return { index: token, timing, textLines: [] }
 }
 
-function parseBlock(block: Block, cueIndex: number, problemList: ProblemList): Cue | null {
+function parseBlock(
+  block: Block,
+  cueIndex: number,
+  lines: LineList,
+  problemList: ProblemList,
+): Cue | null {
   const { index, timing, textLines } = block
   const removalFix = () =>
     [index, timing].flatMap((token) => (token ? [{ line: token.line, texts: [] }] : []))
@@ -170,12 +177,11 @@ function parseBlock(block: Block, cueIndex: number, problemList: ProblemList): C
   return {
     cueIndex,
     lineNumber: timing.line.lineNumber,
-    timingLine: timing.line,
+    lineOffset: lines.getOffset(timing.line),
+    lastLineNumber: (textLines.at(-1) ?? timing.line).lineNumber,
     startMs: times.startMs,
     endMs: times.endMs,
     text: textLines.map((line) => line.text.trim()).join('\n'),
-    // A copy drops the spare capacity of a grown array, which is larger than the cue itself.
-    textLines: textLines.slice(),
     assFields: null,
   }
 }

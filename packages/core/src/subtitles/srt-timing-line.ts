@@ -8,6 +8,7 @@ const MAX_TIMING_LINE_LENGTH = 250
 
 /** Direction marks, zero-width characters and the DOS end-of-file mark. */
 const INVISIBLE_CHARACTER = /[\p{Cf}\p{Cc}]/gu
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Cc}]/u
 /** Two times, then coordinates such as "X1:40" or cue settings such as "align:start". */
 const WELL_FORMED_LINE = /^\s*([\d:,.]+)\s*-->\s*([\d:,.]+)(?:\s+[a-z]\w*:\S+)*\s*$/i
 const CLOCK_TIME = String.raw`-?\d+\s*[:：]\s*\d+\s*[:：]\s*\d+`
@@ -23,6 +24,11 @@ const TRAILING_TEXT = /(?<=[:,.]\s*\d+)\s+(?=[^\d\s:：,.，،])/
 /** Replaces invisible characters with spaces, so that offsets into `text` stay valid. */
 export function maskInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, ' ')
+}
+
+/** Whether `text` holds only white space and invisible characters. */
+export function isBlankLine(text: string): boolean {
+  return !VISIBLE_CHARACTER.test(text)
 }
 
 /** Whether `text` is a timing line, valid or not, wherever it stands. */

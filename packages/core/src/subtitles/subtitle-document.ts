@@ -1,3 +1,4 @@
+import type { LineList } from './line-list'
 import type { SubtitleProblem } from './subtitle-problem'
 
 export type SubtitleFormat = 'srt' | 'ass'
@@ -8,21 +9,22 @@ export interface SourceLine {
   text: string
 }
 
+/** `getTimingLine` and `getTextLines` read its lines from the document. */
 export interface Cue {
   /** 1-based position in the file. */
   cueIndex: number
   /** Original line number of the SRT timing line or the ASS Dialogue line. */
   lineNumber: number
-  /** The SRT timing line or the ASS Dialogue line. */
-  timingLine: SourceLine
+  /** The index of that line among those that share its number. */
+  lineOffset: number
+  /** Original line number of the last line that holds `text`. */
+  lastLineNumber: number
   startMs: number
   endMs: number
   /** As written, with markup. SRT lines are joined with "\n". */
   text: string
-  /** The lines that hold `text`: the SRT text lines, or the ASS Dialogue line. */
-  textLines: SourceLine[]
   /** Dialogue fields other than Start, End and Text, by lower-case Format name. Null for SRT. */
-  assFields: Record<string, string> | null
+  assFields: Readonly<Record<string, string>> | null
 }
 
 export interface AssStyle {
@@ -47,13 +49,13 @@ export interface SubtitleSource {
   encoding: string
   /** True when bytes that are invalid in `encoding` became U+FFFD. */
   isLossy: boolean
-  lines: readonly SourceLine[]
+  lines: LineList
 }
 
 /** The overlay on a source: the lines that replace an original line, by its line number. */
 export type LineEdits = ReadonlyMap<number, readonly SourceLine[]>
 
-/** Replaces one of a document's `lines`, which keeps its identity until it is replaced. */
+/** Replaces one of a document's `lines`. It has no effect once that line has been replaced. */
 export interface LineReplacement {
   line: SourceLine
   texts: readonly string[]
@@ -77,7 +79,7 @@ export interface SubtitleDocument {
   name: string
   format: SubtitleFormat
   encoding: string
-  lines: readonly SourceLine[]
+  lines: LineList
   /** Counts every cue in the file, including those that could not be parsed. */
   cueCount: number
   /** The cues that could be parsed, in file order. */
@@ -93,3 +95,6 @@ export interface SubtitleDocument {
 
 /** What a format's parser reads from the lines. */
 export type ParsedCues = Pick<SubtitleDocument, 'cueCount' | 'cues' | 'assHeader'>
+
+/** The cues, with the lines that they were parsed from. */
+export type CuesWithLines = Pick<SubtitleDocument, 'cues' | 'lines'>

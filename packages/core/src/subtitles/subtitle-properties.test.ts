@@ -71,7 +71,7 @@ describe.each([
       const { problems, source } = await parseSubtitleText(text)
 
       for (const { lineNumber, lineText, ranges, explanation } of problems) {
-        expect(lineText).toBe(source.lines[lineNumber - 1].text)
+        expect(lineText).toBe(source.lines.getOriginalText(lineNumber))
         expect(ranges.filter(({ start, end }) => start < 0 || end > lineText.length)).toEqual([])
         expect(explanation).toMatch(/^\S.{10,}\.$/s)
       }

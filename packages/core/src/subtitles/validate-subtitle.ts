@@ -2,7 +2,6 @@ import { parseAss } from './ass-parser'
 import { checkLostCharacters, checkOverlaps } from './cue-checks'
 import { UNKNOWN_ENCODING } from './decode-subtitle'
 import { detectFormat, findContentFault, reportUndecodableFile } from './file-diagnosis'
-import { applyLineEdits } from './line-edits'
 import { ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
 import { parseSrt } from './srt-parser'
@@ -21,7 +20,7 @@ export async function validateSubtitle(
   timing: VideoTiming,
   scheduler: Scheduler,
 ): Promise<SubtitleDocument> {
-  const lines = await applyLineEdits(source.lines, edits, scheduler)
+  const lines = source.lines.withEdits(edits)
   const format = detectFormat(source.name, source.lines)
   const problemList = new ProblemList()
   const contentFault = findContentFault(lines)
@@ -30,11 +29,11 @@ export async function validateSubtitle(
   if (source.encoding === UNKNOWN_ENCODING) {
     reportUndecodableFile(source, problemList)
   } else if (contentFault) {
-    problemList.addForFile(lines, contentFault)
+    problemList.addForFile(lines.getFirstLine(), contentFault)
   } else {
     parsed = await (format === 'srt' ? parseSrt : parseAss)(lines, problemList, scheduler)
     if (!problemList.hasError && parsed.cues.every(({ text }) => text === '')) {
-      problemList.addForFile(lines, {
+      problemList.addForFile(lines.getFirstLine(), {
         code: 'empty_text',
         explanation:
           format === 'srt'
@@ -42,9 +41,10 @@ export async function validateSubtitle(
             : 'No Dialogue line has any text, so there is nothing to burn.',
       })
     }
-    await checkOverlaps(parsed.cues, problemList, scheduler)
-    await checkVideoRange(parsed.cues, timing, problemList, scheduler)
-    await checkLostCharacters(parsed.cues, source.isLossy, problemList, scheduler)
+    const content = { lines, cues: parsed.cues }
+    await checkOverlaps(content, problemList, scheduler)
+    await checkVideoRange(content, timing, problemList, scheduler)
+    await checkLostCharacters(content, source.isLossy, problemList, scheduler)
   }
 
   return {

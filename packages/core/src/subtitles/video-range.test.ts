@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { findTimelineStartHours, hasVisibleCue, replaceLines, subtractHours } from '.'
+import { findTimelineStartHours, hasVisibleCue, subtractHours } from '.'
 import { createAss, createSrt, parseSubtitleText } from '../../../../test/support/subtitle-builders'
 
 const THREE_SECOND_SRT = createSrt(['One', 'Two', 'Three'])
@@ -74,7 +74,7 @@ test.each([
 ])('subtracting an hour from %s changes only the times', async (_format, text) => {
   const document = await parseSubtitleText(text)
 
-  const { cues } = await replaceLines(document, subtractHours(document.cues, 1))
+  const { cues } = await subtractHours(document, 1)
 
   expect(cues).toMatchObject([{ startMs: 0, endMs: 1000, text: 'Lap 1:02:03.45' }])
 })

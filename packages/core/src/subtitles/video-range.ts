@@ -1,8 +1,15 @@
 import { formatClockTime, formatCount } from '../formatting'
 import { findTimeRanges, isDrawn } from './cue-checks'
+import { getTimingLine } from './cue-lines'
 import type { Fault, ProblemList } from './problem-list'
 import type { Scheduler } from './scheduler'
-import type { Cue, LineReplacement, VideoTiming } from './subtitle-document'
+import type {
+  Cue,
+  CuesWithLines,
+  LineReplacement,
+  SourceLine,
+  VideoTiming,
+} from './subtitle-document'
 import { formatInterval } from './timestamp'
 
 /** A film's subtitles on a short clip would otherwise get a warning for nearly every cue. */
@@ -26,7 +33,7 @@ export function hasVisibleCue(cues: readonly Cue[], timing: VideoTiming): boolea
 }
 
 /** `cue` must not lie wholly inside the video. */
-function createRangeFault(cue: Cue, timing: VideoTiming): Fault {
+function createRangeFault(cue: Cue, timingLine: SourceLine, timing: VideoTiming): Fault {
   const { videoDurationMs = Infinity, offsetMs = 0 } = timing
   const startMs = cue.startMs + offsetMs
   const endMs = cue.endMs + offsetMs
@@ -34,7 +41,7 @@ function createRangeFault(cue: Cue, timing: VideoTiming): Fault {
     code,
     severity: 'warning',
     explanation: `${offsetMs === 0 ? 'It' : 'With the timing shift, it'} ${predicate}`,
-    ranges: findTimeRanges(cue, timeMs),
+    ranges: findTimeRanges(cue, timingLine, timeMs),
   })
 
   if (endMs <= 0) {
@@ -55,7 +62,7 @@ function createRangeFault(cue: Cue, timing: VideoTiming): Fault {
 
 /** Warns of the cues that the video cuts short or leaves out. */
 export async function checkVideoRange(
-  cues: readonly Cue[],
+  { cues, lines }: CuesWithLines,
   timing: VideoTiming,
   problemList: ProblemList,
   scheduler: Scheduler,
@@ -69,11 +76,12 @@ export async function checkVideoRange(
 
   const unlistedCount = affectedCues.length - MAX_WARNING_COUNT
   affectedCues.slice(0, MAX_WARNING_COUNT).forEach((cue, index) => {
-    const fault = createRangeFault(cue, timing)
+    const timingLine = getTimingLine(lines, cue)
+    const fault = createRangeFault(cue, timingLine, timing)
     if (unlistedCount > 0 && index === MAX_WARNING_COUNT - 1) {
       fault.explanation += ` The video also cuts or leaves out ${formatCount(unlistedCount, 'later cue')}.`
     }
-    problemList.add(cue.timingLine, cue.cueIndex, fault)
+    problemList.add(timingLine, cue.cueIndex, fault)
   })
 }
 
@@ -88,14 +96,12 @@ export function findTimelineStartHours(cues: readonly Cue[], timing: VideoTiming
   return hours > 0 && hasVisibleCue(cues, { ...timing, offsetMs }) ? hours : null
 }
 
-/** Returns the edits that move each cue `hours` earlier. */
-export function subtractHours(cues: readonly Cue[], hours: number): LineReplacement[] {
-  return cues.map(({ timingLine }) => {
-    let fieldCount = 0
-    // A third time on a Dialogue line is part of its text.
-    const text = timingLine.text.replace(HOURS_FIELD, (field) =>
-      ++fieldCount > 2 ? field : String(Number(field) - hours).padStart(field.length, '0'),
-    )
-    return { line: timingLine, texts: [text] }
-  })
+/** Returns the edit of a cue's timing line that moves the cue `hours` earlier. */
+export function subtractLineHours(timingLine: SourceLine, hours: number): LineReplacement {
+  let fieldCount = 0
+  // A third time on a Dialogue line is part of its text.
+  const text = timingLine.text.replace(HOURS_FIELD, (field) =>
+    ++fieldCount > 2 ? field : String(Number(field) - hours).padStart(field.length, '0'),
+  )
+  return { line: timingLine, texts: [text] }
 }

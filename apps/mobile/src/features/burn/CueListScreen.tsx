@@ -2,7 +2,7 @@ import { formatCount } from '@subweld/core/formatting'
 import type { SubtitleDocument } from '@subweld/core/subtitles'
 import { Redirect } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useDeferredValue, useState } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
@@ -13,7 +13,7 @@ import { SearchField } from '@/components/SearchField'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useStores } from '@/stores/stores-context'
 import { screenContent, spacing } from '@/theme/tokens'
-import { searchCues } from './cue-search'
+import { prepareCueSearch, searchCues } from './cue-search'
 import { CueRow } from './CueRow'
 import { createCueTarget } from './editor-target'
 import { ShareSubtitleButton } from './ShareSubtitleButton'
@@ -30,6 +30,13 @@ function CueList({ document }: { document: SubtitleDocument }) {
   const deferredQuery = useDeferredValue(query)
   const cues = searchCues(document, deferredQuery)
   const totalCount = formatCount(document.cues.length, 'cue')
+
+  useEffect(() => {
+    const abortController = new AbortController()
+    // It rejects only when it is aborted.
+    prepareCueSearch(document, abortController.signal).catch(() => undefined)
+    return () => abortController.abort()
+  }, [document])
 
   return (
     <Screen
@@ -60,7 +67,7 @@ function CueList({ document }: { document: SubtitleDocument }) {
           <CueRow
             cue={cue}
             document={document}
-            onPress={() => openSheet({ type: 'editor', target: createCueTarget(cue) })}
+            onPress={() => openSheet({ type: 'editor', target: createCueTarget(document, cue) })}
           />
         )}
         ListEmptyComponent={

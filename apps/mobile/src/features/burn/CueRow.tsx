@@ -1,4 +1,9 @@
-import { getCuePlainText, type Cue, type SubtitleDocument } from '@subweld/core/subtitles'
+import {
+  getCuePlainText,
+  getTextLines,
+  type Cue,
+  type SubtitleDocument,
+} from '@subweld/core/subtitles'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
@@ -17,7 +22,7 @@ interface CueRowProps {
 
 export function CueRow({ cue, document, onPress }: CueRowProps) {
   const text = getCuePlainText(document, cue).slice(0, MAX_TEXT_LENGTH)
-  const isEdited = [cue.timingLine, ...cue.textLines].some(({ lineNumber }) =>
+  const isEdited = [cue, ...getTextLines(document.lines, cue)].some(({ lineNumber }) =>
     document.edits.has(lineNumber),
   )
   return (

@@ -2,7 +2,6 @@ import { formatClockTime, formatCount } from '@subweld/core/formatting'
 import {
   findTimelineStartHours,
   isInsideVideo,
-  subtractHours,
   type Cue,
   type SubtitleDocument,
   type VideoTiming,
@@ -45,7 +44,7 @@ export function NoVisibleCueNotice({ document: { cues }, onShiftTiming }: NoVisi
           variant="secondary"
           icon={WandSparkles}
           label={`Move ${formatCount(hours, 'hour')} earlier`}
-          onPress={() => void burnDraft.getState().editLines(subtractHours(cues, hours))}
+          onPress={() => void burnDraft.getState().subtractHours(hours)}
         />
       )}
     </Notice>

@@ -1,4 +1,9 @@
-import { getCuePlainText, type Cue, type SubtitleDocument } from '@subweld/core/subtitles'
+import {
+  createScheduler,
+  getCuePlainText,
+  type Cue,
+  type SubtitleDocument,
+} from '@subweld/core/subtitles'
 
 /** Ignores case, accents, line breaks and the curly quotes that phone keyboards type. */
 function normalizeText(text: string): string {
@@ -13,14 +18,28 @@ function normalizeText(text: string): string {
 
 const searchTextsByCue = new WeakMap<Cue, string>()
 
+function getSearchText(document: SubtitleDocument, cue: Cue): string {
+  let searchText = searchTextsByCue.get(cue)
+  if (searchText === undefined) {
+    searchText = normalizeText(getCuePlainText(document, cue))
+    searchTextsByCue.set(cue, searchText)
+  }
+  return searchText
+}
+
+/** Normalizes each cue in time slices, so that the first search of a long file does not stall. */
+export function prepareCueSearch(document: SubtitleDocument, signal: AbortSignal): Promise<void> {
+  return createScheduler({ signal }).forEach(document.cues, { endProgress: 1 }, (cue) => {
+    getSearchText(document, cue)
+  })
+}
+
 /** Returns the cues whose words contain `query`, or whose position is that number. */
 export function searchCues(document: SubtitleDocument, query: string): readonly Cue[] {
   const normalizedQuery = normalizeText(query).trim()
   if (normalizedQuery === '') return document.cues
   const cueIndex = Number(normalizedQuery)
-  return document.cues.filter((cue) => {
-    const searchText = searchTextsByCue.get(cue) ?? normalizeText(getCuePlainText(document, cue))
-    searchTextsByCue.set(cue, searchText)
-    return cue.cueIndex === cueIndex || searchText.includes(normalizedQuery)
-  })
+  return document.cues.filter(
+    (cue) => cue.cueIndex === cueIndex || getSearchText(document, cue).includes(normalizedQuery),
+  )
 }

@@ -1,4 +1,11 @@
-import type { Cue, SourceLine, SubtitleDocument, SubtitleProblem } from '@subweld/core/subtitles'
+import {
+  getTextLines,
+  getTimingLine,
+  type Cue,
+  type SourceLine,
+  type SubtitleDocument,
+  type SubtitleProblem,
+} from '@subweld/core/subtitles'
 import { formatLocation } from './problem-labels'
 
 interface EditorField {
@@ -30,9 +37,9 @@ export function createProblemTarget(
   document: SubtitleDocument,
   problem: SubtitleProblem,
 ): EditorTarget {
-  const line = document.lines.find(
-    ({ lineNumber, text }) => lineNumber === problem.lineNumber && text === problem.lineText,
-  )
+  const line = document.lines
+    .getRange(problem.lineNumber)
+    .find(({ text }) => text === problem.lineText)
   const lineField = { label: 'Line', initialValue: problem.lineText, isSyntax: true }
   const textField = { label: 'Text', initialValue: '', isSyntax: false }
   return {
@@ -44,13 +51,13 @@ export function createProblemTarget(
   }
 }
 
-export function createCueTarget(cue: Cue): EditorTarget {
+export function createCueTarget({ lines }: SubtitleDocument, cue: Cue): EditorTarget {
   const target = { title: formatLocation(cue), problem: null }
-  const { timingLine } = cue
+  const timingLine = getTimingLine(lines, cue)
   if (!cue.assFields) {
     return {
       ...target,
-      lines: [timingLine, ...cue.textLines],
+      lines: [timingLine, ...getTextLines(lines, cue)],
       fields: [
         { label: 'Timing', initialValue: timingLine.text, isSyntax: true },
         { label: 'Text', initialValue: cue.text, isSyntax: false },

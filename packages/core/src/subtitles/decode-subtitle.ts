@@ -3,6 +3,7 @@ import { latin1toString } from '@exodus/bytes/single-byte.js'
 import { analyse } from 'chardet'
 import { UserFacingError } from '../errors'
 import { formatCount } from '../formatting'
+import { getCommonChineseFraction } from './common-chinese'
 import { getEncodingSample } from './encoding-sample'
 import { LineList, PAGE_LINE_COUNT } from './line-list'
 import type { Scheduler } from './scheduler'
@@ -11,11 +12,12 @@ import type { SubtitleSource } from './subtitle-document'
 export const UNKNOWN_ENCODING = 'unknown'
 
 const AUTOMATIC_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'gb18030']
+/** Above this fraction of common characters, text is Chinese. */
+const CONCLUSIVE_COMMON_FRACTION = 0.6
+/** Text in another encoding reaches about this fraction by chance. */
+const CHANCE_COMMON_FRACTION = 0.3
 /** chardet gives ten Chinese characters or fewer a low confidence in every encoding. */
-const MAX_SHORT_SAMPLE_BYTES = 22
 const MAX_INCONCLUSIVE_CONFIDENCE = 30
-/** A longer file with so few such characters is more likely English with an accented name. */
-const MAX_SHORT_FILE_BYTES = 1024
 /** A file of short lines can be within the size limit and still exhaust memory. */
 const MAX_LINE_COUNT = 5_000_000
 const CHUNK_SIZE_BYTES = 32 * 1024
@@ -30,7 +32,7 @@ export async function decodeSubtitle(
   scheduler: Scheduler,
 ): Promise<SubtitleSource> {
   for (const candidate of encoding ? [encoding] : AUTOMATIC_ENCODINGS) {
-    if (!encoding && candidate === 'gb18030' && isUnlikelyGb18030(bytes)) continue
+    if (!encoding && candidate === 'gb18030' && !isLikelyGb18030(bytes)) continue
     // One stray NUL beside a line break would make a whole file pass as UTF-16.
     if (candidate.startsWith('utf-16') && hasAsciiSyntax(bytes)) continue
     const lines = await decodeLines(bytes, candidate, { fatal: true }, scheduler)
@@ -55,16 +57,14 @@ function hasAsciiSyntax(bytes: Uint8Array): boolean {
 }
 
 /** Big5, Shift-JIS, EUC-KR and Windows-1252 text is often valid GB18030, with another meaning. */
-function isUnlikelyGb18030(bytes: Uint8Array): boolean {
+function isLikelyGb18030(bytes: Uint8Array): boolean {
   const sample = getEncodingSample(bytes)
+  const commonFraction = getCommonChineseFraction(new TextDecoder('gb18030').decode(sample))
+  if (commonFraction > CONCLUSIVE_COMMON_FRACTION) return true
+  if (commonFraction <= CHANCE_COMMON_FRACTION) return false
   const matches = analyse(sample)
-  const bestConfidence = matches[0]?.confidence ?? 0
-  const isInconclusive =
-    sample.length <= MAX_SHORT_SAMPLE_BYTES && bestConfidence <= MAX_INCONCLUSIVE_CONFIDENCE
-  if (isInconclusive) return bytes.length > MAX_SHORT_FILE_BYTES
-  return !matches.some(
-    ({ name, confidence }) => name === 'GB18030' && confidence === bestConfidence,
-  )
+  const confidence = matches.find(({ name }) => name === 'GB18030')?.confidence ?? 0
+  return confidence > MAX_INCONCLUSIVE_CONFIDENCE && confidence === matches[0]?.confidence
 }
 
 /**

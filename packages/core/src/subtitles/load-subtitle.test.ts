@@ -1,3 +1,4 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js'
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js'
 import { readFileSync } from 'node:fs'
 import { gzipSync } from 'node:zlib'
@@ -71,6 +72,46 @@ describe('choosing an encoding', () => {
 
     expect(document.problems).toMatchObject([{ code: 'bad_encoding' }])
     expect(listEncodingChoices(document)[0].encoding).toBe(encoding)
+  })
+
+  test.each([
+    ['windows-1252', 'It’s late.'],
+    ['windows-1252', 'Zurück'],
+    ['windows-1250', 'Stín rámu'],
+    ['windows-1251', 'Хорошо'],
+    ['windows-1253', 'αξιολόγηση'],
+    ['windows-1255', 'שלום'],
+    ['windows-874', 'สวัสดี'],
+  ])('one %s cue, “%s”, is not read as GB18030', async (encoding, text) => {
+    const { problems } = await parseBytes(createSinglebyteEncoder(encoding)(createSrt([text])))
+
+    expect(problems).toMatchObject([{ code: 'bad_encoding', severity: 'error' }])
+  })
+
+  test.each([
+    ['big5', '為什麼？'],
+    ['shift_jis', 'こんにちは'],
+    ['euc-kr', '감사합니다'],
+  ])('one %s cue, “%s”, is not read as GB18030', async (encoding, text) => {
+    const { problems } = await parseBytes(createMultibyteEncoder(encoding)(createSrt([text])))
+
+    expect(problems).toMatchObject([{ code: 'bad_encoding', severity: 'error' }])
+  })
+
+  test.each(['好', '再见', '<i>剧终</i>', 'iPhone坏了', '我們走吧'])(
+    'one GB18030 cue, “%s”, is read as it was written',
+    async (text) => {
+      const { cues } = await parseBytes(createMultibyteEncoder('gb18030')(createSrt([text])))
+
+      expect(cues).toMatchObject([{ text }])
+    },
+  )
+
+  test('one GB18030 cue of rare characters is refused, and GB18030 is offered first', async () => {
+    const document = await parseBytes(createMultibyteEncoder('gb18030')(createSrt(['蜻蜓'])))
+
+    expect(document.problems).toMatchObject([{ code: 'bad_encoding' }])
+    expect(listEncodingChoices(document)[0].encoding).toBe('gb18030')
   })
 
   test('a long English file with one Windows-1252 letter is not read as GB18030', async () => {

@@ -47,7 +47,7 @@ export const INPUT_FORMATS = createSet(`
 export const FILTERS = createSet(`
   null format scale pad crop setsar setdar fps trim tpad setpts settb select transpose hflip vflip
   yadif bwdif setparams colorspace lut lutrgb lutyuv colorchannelmixer sidedata split concat color
-  overlay drawbox loop anull anullsrc aformat aresample atrim apad adelay asetpts asettb pan asplit
+  mergeplanes blend overlay drawbox loop anull anullsrc aformat aresample atrim apad adelay asetpts asettb pan asplit
 `)
 
 /** Filters whose options are paths, apart from those in `NON_PATH_FILTER_OPTIONS`. */

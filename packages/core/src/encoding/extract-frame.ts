@@ -4,7 +4,7 @@ import { isSeekable, type MediaInput } from '../media/media-input'
 import type { Encoder, Services } from '../services'
 import { JobError } from './job-error'
 import { buildDeinterlaceFilters, buildPictureFilters } from './picture-filters'
-import { prepareToneMappingLut } from './tone-mapping'
+import { prepareToneMapping } from './tone-mapping'
 
 export type FrameServices = Pick<
   Services,
@@ -62,10 +62,10 @@ async function extractWithEngine(
   { timeMs, outputUri, encoder }: Required<FrameOptions>,
   frameSize: FrameSize,
 ): Promise<void> {
-  const lutPath = await prepareToneMappingLut(services, encoder, input.video)
+  const toneMapping = await prepareToneMapping(services, encoder, input.video)
   const filters = [
     ...buildDeinterlaceFilters(input),
-    ...buildPictureFilters(input, frameSize, lutPath),
+    ...buildPictureFilters(input, frameSize, toneMapping),
     ...JPEG_FILTERS,
   ]
   const open = [...INPUT_WHITELIST_ARGUMENTS, '-i', await encoder.resolvePath(input.uri)]

@@ -1,6 +1,6 @@
 import { fitFrameSize, isSameFrameSize, type FrameSize } from '../media/frame-size'
 import type { MediaInput } from '../media/media-input'
-import { escapeFilterValue } from './filter-escaping'
+import { buildToneMappingGraph, type ToneMapping } from './tone-mapping'
 
 const BT709_TAGS = 'range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709'
 /** The names that the `colorspace` filter has for the matrices of `scale`. */
@@ -16,13 +16,12 @@ function buildScaleFilter({ video }: MediaInput, { width, height }: FrameSize): 
   return `scale=${width}:${height}:in_color_matrix=${video.colorMatrix}:in_range=${range}`
 }
 
-function buildHdrFilters(input: MediaInput, size: FrameSize, lutPath: string): string[] {
+function buildHdrFilters(input: MediaInput, size: FrameSize, toneMapping: ToneMapping): string[] {
   return [
-    // Scaling comes first, because the table costs the same for every pixel.
-    buildScaleFilter(input, size),
-    'format=gbrp16le',
-    `lut3d=file=${escapeFilterValue(lutPath)}`,
-    'scale=out_color_matrix=bt709:out_range=tv',
+    // Scaling comes first, because tone mapping costs the same for every pixel.
+    `${buildScaleFilter(input, size)}:out_color_matrix=bt2020:out_range=tv`,
+    'format=yuv420p10le',
+    buildToneMappingGraph(toneMapping, size),
   ]
 }
 
@@ -48,18 +47,17 @@ function buildSdrFilters(input: MediaInput, size: FrameSize): string[] {
 /**
  * Builds the filters that turn any decoded frame of `input` into 8-bit 4:2:0 BT.709 with square
  * pixels, fitted and centred in `frameSize`. FFmpeg itself rotates and crops before them.
- * `lutPath` is the tone-mapping table of an HDR input.
  */
 export function buildPictureFilters(
   input: MediaInput,
   frameSize: FrameSize,
-  lutPath: string | null,
+  toneMapping: ToneMapping | null,
 ): string[] {
   const pictureSize = fitFrameSize(input, frameSize)
   const hasBars = !isSameFrameSize(pictureSize, frameSize)
   return [
-    ...(lutPath
-      ? buildHdrFilters(input, pictureSize, lutPath)
+    ...(toneMapping
+      ? buildHdrFilters(input, pictureSize, toneMapping)
       : buildSdrFilters(input, pictureSize)),
     'format=yuv420p',
     'setsar=1',

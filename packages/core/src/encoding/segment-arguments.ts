@@ -2,6 +2,7 @@ import type { FrameRate } from '../media/frame-rate'
 import { INPUT_WHITELIST_ARGUMENTS } from '../media/input-whitelist'
 import type { EncodePlan, Segment } from './encode-plan'
 import { buildDeinterlaceFilters, buildPictureFilters } from './picture-filters'
+import type { ToneMapping } from './tone-mapping'
 import { buildVideoCodecArguments } from './video-codec-arguments'
 
 /** In an open group of pictures, frames just after a seek point refer to frames before it. */
@@ -11,8 +12,8 @@ const REMUX_TIMESCALE = 90_000
 interface SegmentOptions {
   encoderName: string
   inputPath: string
-  /** The tone-mapping table of an HDR input. */
-  lutPath: string | null
+  /** Null for an SDR input. */
+  toneMapping: ToneMapping | null
   assFilter: string | null
 }
 
@@ -47,7 +48,7 @@ function buildFilters(plan: EncodePlan, segment: Segment, options: SegmentOption
     // The last frame is held while the sound continues.
     'tpad=stop=-1:stop_mode=clone',
     `trim=start_pts=${firstFrameIndex}:end_pts=${endFrameIndex}`,
-    ...buildPictureFilters(input, plan.output, options.lutPath),
+    ...buildPictureFilters(input, plan.output, options.toneMapping),
     ...(options.assFilter ? [options.assFilter] : []),
     `setpts=PTS-${firstFrameIndex}`,
   ]

@@ -41,10 +41,11 @@ export async function createWorkManifest(
   const inputIdentities = plan.clips.map(({ input }) => identifyInput(input))
   const fingerprints = new Map<string, string>()
   for (const segment of plan.segments) {
+    const transfer = segment.input.video.hdrTransfer
     const args = buildSegmentArguments(plan, segment, {
       encoderName,
       inputPath: identifyInput(segment.input),
-      lutPath: segment.input.video.hdrTransfer,
+      toneMapping: transfer && { transfer, lutPath: 'table' },
       assFilter: null,
     })
     fingerprints.set(segment.fileName, args.join(' '))

@@ -5,7 +5,7 @@ import type { EncodeRun } from './encode-run'
 import { EngineError, runCommand } from './engine-command'
 import { assertContinuousTimestamps } from './input-checks'
 import { buildSegmentArguments } from './segment-arguments'
-import { prepareToneMappingLut } from './tone-mapping'
+import { prepareToneMapping } from './tone-mapping'
 import { readSegmentHeader } from './verification'
 
 interface SegmentSettings {
@@ -47,7 +47,7 @@ function writeSegment(
     const args = buildSegmentArguments(plan, segment, {
       encoderName,
       assFilter,
-      lutPath: await prepareToneMappingLut(services, encoder, input.video),
+      toneMapping: await prepareToneMapping(services, encoder, input.video),
       inputPath: await encoder.resolvePath(input.uri),
     })
     const { status, logLines } = await runCommand(run, args, partialUri, onProgress)

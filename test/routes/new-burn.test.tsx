@@ -197,6 +197,17 @@ describe('Shift timing', () => {
     expect(screen.queryByText('No subtitles would show')).toBeNull()
   })
 
+  test('a double tap moves the cues of an editor’s timeline only once', async () => {
+    await renderBurnDraft(VALID_SRT.replaceAll('00:00:', '10:00:'))
+    const button = await screen.findByRole('button', { name: 'Move 10 hours earlier' })
+
+    fireEvent.press(button)
+    fireEvent.press(button)
+
+    expect(await findEnabledStart()).toBeOnTheScreen()
+    expect(screen.getByText('3 corrections')).toBeOnTheScreen()
+  })
+
   test('more than ten minutes is refused', async () => {
     await renderBurnDraft(VALID_SRT)
 

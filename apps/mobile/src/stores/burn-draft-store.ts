@@ -6,6 +6,7 @@ import type { Services, VideoSource } from '@subweld/core/services'
 import type { SubtitleStyle } from '@subweld/core/subtitle-rendering'
 import {
   changeEncoding,
+  findTimelineStartHours,
   fixAllProblems,
   loadSubtitle,
   removeCorrection,
@@ -49,7 +50,8 @@ interface BurnDraftState extends BurnDraft {
     replacements: readonly LineReplacement[],
     findError?: (result: SubtitleDocument) => SubtitleProblem | undefined,
   ): Promise<SubtitleProblem | undefined>
-  subtractHours(hours: number): Promise<void>
+  /** Moves cues that start at an editor's 01:00:00 or 10:00:00 into the video. */
+  subtractTimelineStart(): Promise<void>
   undoCorrection(correction: SubtitleCorrection): Promise<void>
   undoAllCorrections(): Promise<void>
   setEncoding(encoding: string): Promise<void>
@@ -188,8 +190,12 @@ export function createBurnDraftStore(
         return error
       },
 
-      subtractHours: (hours) =>
-        reviseDocument((document, options) => subtractHours(document, hours, options)),
+      subtractTimelineStart: () =>
+        reviseDocument(async (document, options) => {
+          // An earlier validation in the queue may have moved the cues already.
+          const hours = findTimelineStartHours(document.cues, options)
+          return hours === null ? document : subtractHours(document, hours, options)
+        }),
 
       undoCorrection: (correction) =>
         reviseDocument((document, options) =>

@@ -44,7 +44,7 @@ export function NoVisibleCueNotice({ document: { cues }, onShiftTiming }: NoVisi
           variant="secondary"
           icon={WandSparkles}
           label={`Move ${formatCount(hours, 'hour')} earlier`}
-          onPress={() => void burnDraft.getState().subtractHours(hours)}
+          onPress={() => void burnDraft.getState().subtractTimelineStart()}
         />
       )}
     </Notice>

@@ -3,6 +3,7 @@ import {
   getCuePlainText,
   type Cue,
   type SubtitleDocument,
+  type SubtitleSource,
 } from '@subweld/core/subtitles'
 
 /** Ignores case, accents, line breaks and the curly quotes that phone keyboards type. */
@@ -16,13 +17,19 @@ function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
 }
 
-const searchTextsByCue = new WeakMap<Cue, string>()
+/** Search texts by cue text. An edit creates every cue again, but keeps the document's source. */
+const searchTextsBySource = new WeakMap<SubtitleSource, Map<string, string>>()
 
 function getSearchText(document: SubtitleDocument, cue: Cue): string {
-  let searchText = searchTextsByCue.get(cue)
+  let searchTexts = searchTextsBySource.get(document.source)
+  if (!searchTexts) {
+    searchTexts = new Map()
+    searchTextsBySource.set(document.source, searchTexts)
+  }
+  let searchText = searchTexts.get(cue.text)
   if (searchText === undefined) {
     searchText = normalizeText(getCuePlainText(document, cue))
-    searchTextsByCue.set(cue, searchText)
+    searchTexts.set(cue.text, searchText)
   }
   return searchText
 }

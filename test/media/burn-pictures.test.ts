@@ -94,19 +94,25 @@ test('encodes 30 fps for a video whose r_frame_rate is 240', async () => {
   await expectTimeline(outputPath, CLIP_TIMELINE)
 })
 
-test('keeps the first size of a video whose size changes part-way', async () => {
-  const videoPath = copyFixture('start_time_nonzero.ts')
-  const { output: secondPart } = await runFfmpeg([
-    ...['-i', getFixturePath('landscape_640x360.mp4'), '-c', 'copy'],
-    ...['-output_ts_offset', '2.067', '-f', 'mpegts', '-'],
-  ])
-  fs.appendFileSync(videoPath, secondPart)
+test.each([
+  ['are continuous', '2.067', 4],
+  ['overlap by two frames', '2', 4 - 2 / 30],
+])(
+  'keeps the first size of a video that changes size where its timestamps %s',
+  async (_name, offset, durationSeconds) => {
+    const videoPath = copyFixture('start_time_nonzero.ts')
+    const { output: secondPart } = await runFfmpeg([
+      ...['-i', getFixturePath('landscape_640x360.mp4'), '-c', 'copy'],
+      ...['-output_ts_offset', offset, '-f', 'mpegts', '-'],
+    ])
+    fs.appendFileSync(videoPath, secondPart)
 
-  const { outputPath } = await createPipeline().burn(videoPath)
+    const { outputPath } = await createPipeline().burn(videoPath)
 
-  expect((await probeFile(outputPath)).video).toMatchObject({ width: 320, height: 180 })
-  await expectTimeline(outputPath, { durationSeconds: 4, flashTimes: [1, 3] })
-})
+    expect((await probeFile(outputPath)).video).toMatchObject({ width: 320, height: 180 })
+    await expectTimeline(outputPath, { durationSeconds, flashTimes: [1, durationSeconds - 1] })
+  },
+)
 
 test('runs no scale or color conversion on a video that already fits', async () => {
   const pipeline = createPipeline()

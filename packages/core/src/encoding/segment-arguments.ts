@@ -83,6 +83,8 @@ export function buildSegmentArguments(
     // Fills in for a late first frame, and for the frame that is lost when FFmpeg rebuilds the
     // filters at a change of size. The fps filter's start_time would start over at that point.
     ...['-fps_mode', 'cfr'],
+    // Timestamps that overlap at a change of size would otherwise add a frame.
+    ...['-frames:v', `${segment.frameCount}`],
     ...buildEncodeArguments(plan, options.encoderName),
   ]
 }

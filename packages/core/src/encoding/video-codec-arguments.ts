@@ -7,12 +7,12 @@ const MAX_HIGH_QUALITY_CRF = 20
 const X264_FAST_PARAMETERS = [
   // Keeps the parameter sets independent of a segment's content.
   'stitchable=1',
-  // The macroblock tree saves over a third of the bits, and a short lookahead is enough for that.
-  'mbtree=1:rc-lookahead=3',
+  // The macroblock tree saves over a third of the bits. A shorter lookahead blurs still scenery.
+  'mbtree=1:rc-lookahead=8',
   // These searches cost more time than the bits that they save are worth.
   'bframes=0:weightp=0:partitions=i8x8',
   // These cost no time, and win back the quality.
-  'aq-mode=2:qcomp=0.65:deblock=1,1',
+  'aq-mode=2:aq-strength=0.8:qcomp=0.55:deblock=1,1',
 ].join(':')
 export const X264_FAST_ARGUMENTS = ['-preset', 'superfast', '-x264-params', X264_FAST_PARAMETERS]
 const X264_HIGH_QUALITY_ARGUMENTS = ['-preset', 'fast', '-x264-params', 'stitchable=1']

@@ -75,25 +75,18 @@ describe('choosing an encoding', () => {
   })
 
   test.each([
-    ['windows-1252', 'It’s late.'],
-    ['windows-1252', 'Zurück'],
-    ['windows-1250', 'Stín rámu'],
-    ['windows-1251', 'Хорошо'],
-    ['windows-1253', 'αξιολόγηση'],
-    ['windows-1255', 'שלום'],
-    ['windows-874', 'สวัสดี'],
-  ])('one %s cue, “%s”, is not read as GB18030', async (encoding, text) => {
-    const { problems } = await parseBytes(createSinglebyteEncoder(encoding)(createSrt([text])))
-
-    expect(problems).toMatchObject([{ code: 'bad_encoding', severity: 'error' }])
-  })
-
-  test.each([
-    ['big5', '為什麼？'],
-    ['shift_jis', 'こんにちは'],
-    ['euc-kr', '감사합니다'],
-  ])('one %s cue, “%s”, is not read as GB18030', async (encoding, text) => {
-    const { problems } = await parseBytes(createMultibyteEncoder(encoding)(createSrt([text])))
+    ['windows-1252', 'It’s late.', createSinglebyteEncoder],
+    ['windows-1252', 'Zurück', createSinglebyteEncoder],
+    ['windows-1250', 'Stín rámu', createSinglebyteEncoder],
+    ['windows-1251', 'Хорошо', createSinglebyteEncoder],
+    ['windows-1253', 'αξιολόγηση', createSinglebyteEncoder],
+    ['windows-1255', 'שלום', createSinglebyteEncoder],
+    ['windows-874', 'สวัสดี', createSinglebyteEncoder],
+    ['big5', '為什麼？', createMultibyteEncoder],
+    ['shift_jis', 'こんにちは', createMultibyteEncoder],
+    ['euc-kr', '감사합니다', createMultibyteEncoder],
+  ])('one %s cue, “%s”, is not read as GB18030', async (encoding, text, createEncoder) => {
+    const { problems } = await parseBytes(createEncoder(encoding)(createSrt([text])))
 
     expect(problems).toMatchObject([{ code: 'bad_encoding', severity: 'error' }])
   })

@@ -7,7 +7,7 @@ import { escapeFilterValue } from './filter-escaping'
 import { getBt2020Luma, toneMapColor, type HdrTransfer, type Rgb } from './tone-curve'
 
 /*
- * A 3D table costs more for each pixel than decoding and encoding it together, so it is applied at
+ * A 3D table costs more for each pixel than any other step of an HDR encode, so it is applied at
  * the resolution of 4:2:0 chroma, a quarter of the pixels. It yields the output's chroma, and an
  * offset that corrects the luma of colored pixels. Luma keeps its full resolution: it passes through
  * a 1D curve that is exact for greys, and then the offset is added.

@@ -7,7 +7,7 @@ const MAX_HIGH_QUALITY_CRF = 20
 const X264_FAST_PARAMETERS = [
   // Keeps the parameter sets independent of a segment's content.
   'stitchable=1',
-  // The macroblock tree saves over a third of the bits. A shorter lookahead blurs still scenery.
+  // The macroblock tree saves over a third of the bits. A shorter lookahead blurs static detail.
   'mbtree=1:rc-lookahead=8',
   // These searches cost more time than the bits that they save are worth.
   'bframes=0:weightp=0:partitions=i8x8',

@@ -1,4 +1,7 @@
-/** Punctuation, about 1,000 frequent simplified characters, and some frequent traditional ones. */
+/**
+ * Punctuation, about 1,000 simplified characters and some traditional ones. They are model-labelled
+ * as frequent, not counted in a corpus.
+ */
 const COMMON_CHARACTERS = `
 ，。！？、：；…—“”（）《》的一是不了在人有我他这个们中来上大为和国地到以说时要就出会可也你对
 生能而子那得于着下自之年过发后作里用道行所然家种事成方多经么去法学如都同现当没动面起看定天分还进
